@@ -1,0 +1,38 @@
+"""Assembles the FastAPI application."""
+
+import asyncio
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from mizania.core.database import create_database_engine, create_session_factory
+from mizania.core.error_handlers import ErrorBody, register_error_handlers
+from mizania.core.settings import Settings
+from mizania.integrations import Integrations
+from mizania.routers import ROUTERS
+
+
+def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
+    app = FastAPI(
+        title="Mizania",
+        version="1",
+        responses={"default": {"model": ErrorBody, "description": "Error"}},
+        generate_unique_id_function=_get_operation_id,
+        docs=None,
+    )
+    engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
+    app.state.settings = settings
+    app.state.mailer = integrations.mailer
+    app.state.sms_gateway = integrations.sms_gateway
+    app.state.engine = engine
+    app.state.session_factory = create_session_factory(engine)
+    app.state.transaction_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def _get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)

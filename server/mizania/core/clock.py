@@ -1,0 +1,16 @@
+"""The current time, and conversion between instants and an institution's local dates."""
+
+from datetime import UTC, date, datetime, time
+from zoneinfo import ZoneInfo
+
+
+def get_now() -> datetime:
+    return datetime.now(UTC)
+
+
+def to_local_date(instant: datetime, timezone: str) -> date:
+    return instant.astimezone(ZoneInfo(timezone)).date()
+
+
+def get_start_of_day(day: date, timezone: str) -> datetime:
+    return datetime.combine(day, time.min, ZoneInfo(timezone))

@@ -1,0 +1,46 @@
+"""Connections to PostgreSQL."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from psycopg.errors import UniqueViolation
+from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Session, sessionmaker
+
+from mizania.core.errors import DomainError
+
+SessionFactory = sessionmaker[Session]
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Return a plain `postgresql://` address with the psycopg 3 driver selected."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str, *, pool_size: int = 5) -> Engine:
+    return create_engine(
+        parse_database_url(database_url),
+        pool_size=pool_size,
+        pool_pre_ping=True,
+        # Keeps national IDs and password hashes out of exception messages, and so out of logs.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+def create_session_factory(engine: Engine) -> SessionFactory:
+    return sessionmaker(engine, expire_on_commit=False)
+
+
+@contextmanager
+def raise_on_duplicate(error: DomainError) -> Iterator[None]:
+    """Raise `error` if the block violates a unique constraint, which aborts the transaction."""
+    try:
+        yield
+    except IntegrityError as integrity_error:
+        if isinstance(integrity_error.orig, UniqueViolation):
+            raise error from None
+        raise

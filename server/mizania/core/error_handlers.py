@@ -1,0 +1,99 @@
+"""Converts exceptions to the API's one error body."""
+
+import logging
+from collections.abc import Mapping
+from decimal import Decimal
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic import Field
+from pydantic.alias_generators import to_camel
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from mizania.core.errors import (
+    DomainError,
+    InvalidInputError,
+    NotFoundError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+    list_error_codes,
+)
+from mizania.core.routing import RequestAlreadyCommittedError
+from mizania.core.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
+
+_CODES_BY_HTTP_STATUS = {404: NotFoundError.code, 413: PayloadTooLargeError.code}
+
+
+def _add_error_codes(schema: dict[str, Any]) -> None:
+    schema["enum"] = list_error_codes()
+
+
+class ErrorBody(ApiModel):
+    code: str = Field(json_schema_extra=_add_error_codes)
+    message: str
+    field_errors: dict[str, str] = Field(default={}, description="Error code by field name")
+    details: dict[str, str] = Field(default={}, description="Values for the translated message")
+
+
+def build_error_response(error: DomainError) -> Response:
+    body = ErrorBody(
+        code=error.code,
+        message=str(error),
+        field_errors={error.field: error.code} if error.field else {},
+        details={to_camel(name): _format_detail(value) for name, value in error.details.items()},
+    )
+    return _build_response(error.status_code, body)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(DomainError)
+    async def handle_domain_error(_: Request, error: DomainError) -> Response:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestAlreadyCommittedError)
+    async def handle_repeated_request(_: Request, error: RequestAlreadyCommittedError) -> Response:
+        return error.response
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> Response:
+        failures = {_get_field_name(failure): failure for failure in error.errors()}
+        body = ErrorBody(
+            code=InvalidInputError.code,
+            message="; ".join(f"{name}: {failure['msg']}" for name, failure in failures.items()),
+            field_errors={name: failure["type"] for name, failure in failures.items()},
+        )
+        return _build_response(InvalidInputError.status_code, body)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: Request, error: HTTPException) -> Response:
+        code = _CODES_BY_HTTP_STATUS.get(error.status_code, InvalidInputError.code)
+        body = ErrorBody(code=code, message=error.detail or HTTPStatus(error.status_code).phrase)
+        return _build_response(error.status_code, body, error.headers)
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_: Request, error: Exception) -> Response:
+        logger.error("Database operation failed: %s", error)
+        return build_error_response(ServiceUnavailableError("the database is unavailable"))
+
+
+def _build_response(
+    status_code: int, body: ErrorBody, headers: Mapping[str, str] | None = None
+) -> Response:
+    return JSONResponse(body.model_dump(by_alias=True), status_code, headers)
+
+
+def _format_detail(value: object) -> str:
+    return f"{value:.2f}" if isinstance(value, Decimal) else str(value)
+
+
+def _get_field_name(failure: Mapping[str, Any]) -> str:
+    source, *path = failure["loc"]
+    return ".".join(str(part) for part in path or [source])

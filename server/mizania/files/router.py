@@ -1,0 +1,3 @@
+from mizania.core.routing import create_router
+
+router = create_router("files")

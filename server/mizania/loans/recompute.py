@@ -1,0 +1,129 @@
+"""Brings stored loans and the ledger into agreement with `replay_loan`.
+
+Every change to a disbursed loan is the same three steps: lock the loan row, store the event,
+call `recompute_loans`.
+"""
+
+from collections.abc import Mapping, Sequence
+from datetime import date
+
+from sqlalchemy import insert
+from sqlalchemy.orm import Session
+
+from mizania.audit.recording import Change, log_changes
+from mizania.core.actor import Actor
+from mizania.events.publishing import LiveEvent, publish_events
+from mizania.ledger.models import AccountKey
+from mizania.ledger.periods import OpenPeriod
+from mizania.ledger.posting import NewEntry, post_entries
+from mizania.loans.differences import (
+    find_installment_differences,
+    find_loan_differences,
+    find_unposted_splits,
+)
+from mizania.loans.models import Allocation, Loan
+from mizania.loans.position import LoanPosition, LoanState, Split
+from mizania.loans.replay import replay_loan
+from mizania.loans.stored_history import AllocationKey, StoredLoan, load_stored_loans
+
+
+def recompute_loans(
+    session: Session,
+    actor: Actor,
+    period: OpenPeriod,
+    loans: Sequence[Loan],
+    *,
+    correction_date: date | None = None,
+) -> None:
+    """Replay locked, disbursed `loans` as of today, store what changed and post the difference.
+
+    A difference is dated on the event whose split changed, or on `correction_date` if given.
+    """
+    entries = []
+    allocation_rows = []
+    previous_states = {loan.id: loan.state for loan in loans}
+    for stored in load_stored_loans(session, loans):
+        position = replay_loan(stored.build_history(), period.today)
+        _store_position(stored, position, period.today)
+        for key, split in find_unposted_splits(stored, position).items():
+            posting_date = period.get_posting_date(correction_date or key.event_date)
+            entries.append(_build_entry(stored.loan, key, split, posting_date))
+            allocation_rows.append(_build_allocation_row(stored.loan, key, split, posting_date))
+    session.flush()
+    if allocation_rows:
+        session.connection().execute(insert(Allocation), allocation_rows)
+        post_entries(session, actor, period, entries)
+    state_changes = {
+        loan: previous_states[loan.id] for loan in loans if loan.state != previous_states[loan.id]
+    }
+    _report_state_changes(session, actor, state_changes)
+
+
+def publish_loan_states(session: Session, loans: Sequence[Loan]) -> None:
+    events = [
+        LiveEvent(
+            name="loan.state",
+            institution_id=loan.institution_id,
+            branch_id=loan.branch_id,
+            loan_id=loan.id,
+        )
+        for loan in loans
+    ]
+    publish_events(session, events)
+
+
+def _store_position(stored: StoredLoan, position: LoanPosition, today: date) -> None:
+    stored.loan.replayed_on = today
+    _assign_values(stored.loan, find_loan_differences(stored.loan, position))
+    for row, replayed in zip(stored.installments, position.installments, strict=True):
+        _assign_values(row, find_installment_differences(row, replayed))
+
+
+def _assign_values(record: object, values: Mapping[str, object]) -> None:
+    for name, value in values.items():
+        setattr(record, name, value)
+
+
+def _build_entry(loan: Loan, key: AllocationKey, split: Split, posting_date: date) -> NewEntry:
+    return NewEntry(
+        branch_id=loan.branch_id,
+        event_date=posting_date,
+        kind=key.kind,
+        source_id=key.source_id,
+        loan_id=loan.id,
+        description=loan.account_no,
+        debits={key.counter_account: split.total},
+        credits={
+            AccountKey.PENALTY_INCOME: split.penalty,
+            AccountKey.INTEREST_INCOME: split.interest,
+            AccountKey.LOANS: split.principal,
+            AccountKey.FEE_INCOME: split.fee,
+            AccountKey.RECOVERY_INCOME: split.recovery,
+            AccountKey.CLIENT_RECEIVABLE: split.shortfall,
+            AccountKey.CLIENT_CREDIT: split.credit,
+        },
+    )
+
+
+def _build_allocation_row(
+    loan: Loan, key: AllocationKey, split: Split, posting_date: date
+) -> dict[str, object]:
+    return {
+        "institution_id": loan.institution_id,
+        "branch_id": loan.branch_id,
+        "loan_id": loan.id,
+        "date": posting_date,
+        **key._asdict(),
+        **split._asdict(),
+    }
+
+
+def _report_state_changes(
+    session: Session, actor: Actor, previous_states: Mapping[Loan, LoanState]
+) -> None:
+    changes = [
+        Change("loan.state_changed", loan.id, {"state": previous_state}, {"state": loan.state})
+        for loan, previous_state in previous_states.items()
+    ]
+    log_changes(session, actor, changes)
+    publish_loan_states(session, list(previous_states))

@@ -1,0 +1,5 @@
+from mizania.mail.mailer import Mailer
+
+
+def create_smtp_mailer() -> Mailer | None:
+    return None
