@@ -1,0 +1,34 @@
+"""Whether a promise to pay is due, kept or broken.
+
+It is derived from the payments on every read, so that a reversal or a late match changes it.
+"""
+
+from datetime import date
+
+from sqlalchemy import ColumnElement, case, func, null, select
+
+from mizania.collections.models import FollowUp
+from mizania.collections.schemas.follow_ups import PromiseStatus
+from mizania.loans.models import MatchState, Payment
+
+_AMOUNT_PAID_IN_TIME = (
+    select(func.sum(Payment.amount))
+    .where(
+        Payment.loan_id == FollowUp.loan_id,
+        Payment.match_state == MatchState.MATCHED,
+        Payment.paid_at >= FollowUp.created_at,
+        Payment.paid_on <= FollowUp.promise_date,
+    )
+    .correlate(FollowUp)
+    .scalar_subquery()
+)
+
+
+def build_promise_status(today: date) -> ColumnElement[str | None]:
+    """Return the status of a `FollowUp` row. Any payment keeps a promise that has no amount."""
+    return case(
+        (FollowUp.promise_date.is_(None), null()),
+        (_AMOUNT_PAID_IN_TIME >= func.coalesce(FollowUp.promise_amount, 0), PromiseStatus.KEPT),
+        (FollowUp.promise_date < today, PromiseStatus.BROKEN),
+        else_=PromiseStatus.DUE,
+    )
