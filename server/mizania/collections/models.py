@@ -16,7 +16,10 @@ class FollowUp(BranchRecord):
     __table_args__ = (
         Index(None, "loan_id", "created_at"),
         Index(
-            None, "institution_id", "promise_date", postgresql_where=text("promise_date IS NOT NULL")
+            None,
+            "institution_id",
+            "promise_date",
+            postgresql_where=text("promise_date IS NOT NULL"),
         ),
     )
 
