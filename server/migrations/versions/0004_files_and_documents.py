@@ -1,8 +1,69 @@
 """Create files, documents and search indexes"""
 
+import sqlalchemy as sa
+from alembic import op
+
 revision = "0004"
 down_revision = "0003"
 
 
 def upgrade() -> None:
-    pass
+    _add_client_search()
+    op.add_column("clients", sa.Column("status_reason", sa.Text(), nullable=True))
+    _create_files()
+
+
+def _add_client_search() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    # NFD separates a letter from its accents, U+0300 to U+036F. The rest are apostrophes.
+    op.execute(r"""
+        CREATE FUNCTION fold_text(value text) RETURNS text
+        LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+            SELECT lower(
+                regexp_replace(normalize(value, NFD), '[\u0300-\u036f\u0027\u2018\u2019]', '', 'g')
+            )
+        $$
+    """)
+    op.add_column(
+        "clients",
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("fold_text(full_name)", persisted=True),
+            nullable=False,
+        ),
+    )
+    for prefix in (["institution_id"], ["institution_id", "status"], ["branch_id"]):
+        columns = [*prefix, "search_name", "id"]
+        op.create_index(f"ix_clients_{'_'.join(columns)}", "clients", columns)
+    for column in ("search_name", "national_id", "phone"):
+        op.create_index(
+            f"ix_clients_{column}_trigrams",
+            "clients",
+            [column],
+            postgresql_using="gin",
+            postgresql_ops={column: "gin_trgm_ops"},
+        )
+
+
+def _create_files() -> None:
+    op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column("institution_id", sa.Uuid(), sa.ForeignKey("institutions.id"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.String(length=40), nullable=False),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("uploaded_by", sa.Uuid(), sa.ForeignKey("staff_users.id"), nullable=True),
+        sa.Column("unclaimed_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("permission", sa.String(length=40), nullable=True),
+        sa.Column("branch_id", sa.Uuid(), sa.ForeignKey("branches.id"), nullable=True),
+        sa.Column("reader_id", sa.Uuid(), sa.ForeignKey("staff_users.id"), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+    )
+    op.create_index(
+        "ix_files_unclaimed_since",
+        "files",
+        ["unclaimed_since"],
+        postgresql_where=sa.text("unclaimed_since IS NOT NULL"),
+    )

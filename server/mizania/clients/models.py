@@ -2,11 +2,13 @@ from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import Computed, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from mizania.audit.recording import NOT_AUDITED
 from mizania.core.models import BranchRecord, UserId
 from mizania.core.money import ZERO
+from mizania.institutions.models import Branch
 
 
 class ClientStatus(StrEnum):
@@ -15,11 +17,32 @@ class ClientStatus(StrEnum):
     CLOSED = "closed"
 
 
+def _create_substring_index(column: str) -> Index:
+    return Index(
+        f"ix_clients_{column}_trigrams",
+        column,
+        postgresql_using="gin",
+        postgresql_ops={column: "gin_trgm_ops"},
+    )
+
+
 class Client(BranchRecord):
     __tablename__ = "clients"
-    __table_args__ = (UniqueConstraint("institution_id", "national_id"),)
+    __table_args__ = (
+        UniqueConstraint("institution_id", "national_id"),
+        Index(None, "institution_id", "search_name", "id"),
+        Index(None, "institution_id", "status", "search_name", "id"),
+        Index(None, "branch_id", "search_name", "id"),
+        _create_substring_index("search_name"),
+        _create_substring_index("national_id"),
+        _create_substring_index("phone"),
+    )
 
     full_name: Mapped[str]
+    # The SQL function `fold_text` removes letter case, accents and apostrophes.
+    search_name: Mapped[str] = mapped_column(
+        Computed("fold_text(full_name)", persisted=True), info=NOT_AUDITED
+    )
     # In the form that `normalize_reference` returns.
     national_id: Mapped[str]
     phone: Mapped[str] = mapped_column(index=True)
@@ -31,4 +54,12 @@ class Client(BranchRecord):
     photo_path: Mapped[str | None]
     credit_limit: Mapped[Decimal] = mapped_column(default=ZERO)
     status: Mapped[ClientStatus] = mapped_column(default=ClientStatus.ACTIVE)
+    # Why the client is blacklisted or closed.
+    status_reason: Mapped[str | None]
     created_by: Mapped[UserId | None]
+
+    branch: Mapped[Branch] = relationship(viewonly=True)
+
+    @property
+    def branch_name(self) -> str:
+        return self.branch.name

@@ -1,0 +1,44 @@
+"""Text search conditions, shared by every list that is searched by client."""
+
+import re
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_, true
+
+from mizania.clients.models import Client
+from mizania.core.phone import normalize_phone
+from mizania.core.references import normalize_reference
+
+_LIKE_ESCAPE = "/"
+_PHONE_FRAGMENT = re.compile(r"\+?[\d\s().-]+")
+
+
+def build_client_search_filter(text: str) -> ColumnElement[bool]:
+    """Match clients by any parts of the name, or by part of the national ID or phone number."""
+    conditions = [build_words_filter(Client.search_name, text)]
+    if any(character.isdigit() for character in text):
+        conditions.append(Client.national_id.contains(normalize_reference(text), autoescape=True))
+        if _PHONE_FRAGMENT.fullmatch(text):
+            conditions.append(_build_phone_filter(text))
+    return or_(*conditions)
+
+
+def build_words_filter(folded_column: SQLColumnExpression[str], text: str) -> ColumnElement[bool]:
+    """Match rows whose `folded_column`, a result of `fold_text`, contains every word of `text`."""
+    patterns = [f"%{_escape_wildcards(word)}%" for word in text.split()]
+    return and_(
+        true(),
+        *(folded_column.like(func.fold_text(item), escape=_LIKE_ESCAPE) for item in patterns),
+    )
+
+
+def _escape_wildcards(word: str) -> str:
+    return re.sub(f"[%_{_LIKE_ESCAPE}]", rf"{_LIKE_ESCAPE}\g<0>", word)
+
+
+def _build_phone_filter(text: str) -> ColumnElement[bool]:
+    if phone := normalize_phone(text):
+        return Client.phone == phone
+    digits = re.sub(r"\D", "", text)
+    # A leading 0 is either the trunk prefix, which E.164 omits, or a digit within the number.
+    spellings = {digits, re.sub("^0", "254", digits)}
+    return or_(*(Client.phone.contains(spelling) for spelling in sorted(spellings)))
