@@ -1,0 +1,71 @@
+"""Marking attendance."""
+
+from collections.abc import Collection, Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from mizania.audit.recording import create_records, update_record
+from mizania.core.actor import Actor
+from mizania.core.errors import FutureDateError, NotFoundError
+from mizania.core.scope import lock_rows, select_in_scope
+from mizania.hr.employees import get_employment
+from mizania.hr.errors import AttendanceLockedError, NotEmployedError, NotWorkingDayError
+from mizania.hr.models import Attendance, Employee
+from mizania.hr.schemas.attendance import AttendanceMark
+from mizania.hr.settings import load_work_month
+from mizania.hr.work_calendar import get_month
+
+
+def mark_attendance(
+    session: Session, actor: Actor, *, day: date, marks: Sequence[AttendanceMark]
+) -> None:
+    """Set each employee's status on `day`. Repeating a call changes nothing."""
+    _check_day(session, actor, day)
+    statuses = {mark.employee_id: mark.status for mark in marks}
+    employees = _lock_employees(session, actor, statuses.keys())
+    statement = select_in_scope(actor, Attendance).where(
+        Attendance.date == day, Attendance.employee_id.in_(statuses)
+    )
+    existing_rows = {row.employee_id: row for row in session.scalars(statement)}
+    new_rows = []
+    for employee in employees:
+        if not get_employment(employee).includes(day):
+            message = f"employee {employee.id} was not employed on {day}"
+            raise NotEmployedError(message, name=employee.name)
+        status = statuses[employee.id]
+        row = existing_rows.get(employee.id)
+        if row is None:
+            new_rows.append(
+                Attendance(
+                    institution_id=actor.institution_id,
+                    employee_id=employee.id,
+                    date=day,
+                    status=status,
+                )
+            )
+        elif row.payroll_run_id and row.status != status:
+            message = f"attendance of employee {employee.id} on {day} is in an approved payroll run"
+            raise AttendanceLockedError(message, name=employee.name)
+        else:
+            update_record(session, actor, row, {"status": status}, action="attendance.updated")
+    create_records(session, actor, new_rows, action="attendance.marked")
+
+
+def _check_day(session: Session, actor: Actor, day: date) -> None:
+    if day > actor.today:
+        raise FutureDateError(f"day {day} is after today, {actor.today}")
+    if day not in load_work_month(session, actor, get_month(day)).attendance_days:
+        raise NotWorkingDayError(f"day {day} is a public holiday or not a working weekday")
+
+
+def _lock_employees(
+    session: Session, actor: Actor, employee_ids: Collection[UUID]
+) -> Sequence[Employee]:
+    """Payroll approval takes the same locks in the same order, so it misses no mark."""
+    statement = select_in_scope(actor, Employee).where(Employee.id.in_(employee_ids))
+    employees = session.scalars(lock_rows(statement.order_by(Employee.id), Employee)).all()
+    if unknown_ids := set(employee_ids) - {employee.id for employee in employees}:
+        raise NotFoundError(f"Employee {min(unknown_ids)} does not exist")
+    return employees

@@ -1,0 +1,47 @@
+from mizania.auth.dependencies import Administrator
+from mizania.core.routing import DatabaseSession, create_router
+from mizania.core.schemas import DateInput
+from mizania.hr import attendance, marking, settings
+from mizania.hr.router.dependencies import HrActor
+from mizania.hr.schemas.attendance import (
+    AttendanceInput,
+    AttendanceMonth,
+    AttendanceSheet,
+    WorkingWeek,
+)
+from mizania.hr.schemas.fields import Month
+
+router = create_router("attendance")
+
+
+@router.get("/attendance")
+def get_attendance_month(session: DatabaseSession, actor: HrActor, month: Month) -> AttendanceMonth:
+    return attendance.get_attendance_month(session, actor, month=month)
+
+
+@router.get("/attendance/{day}")
+def get_attendance_sheet(
+    session: DatabaseSession, actor: HrActor, day: DateInput
+) -> AttendanceSheet:
+    return attendance.get_attendance_sheet(session, actor, day=day)
+
+
+@router.put("/attendance/{day}")
+def mark_attendance(
+    session: DatabaseSession, actor: HrActor, day: DateInput, body: AttendanceInput
+) -> AttendanceSheet:
+    marking.mark_attendance(session, actor, day=day, marks=body.marks)
+    return attendance.get_attendance_sheet(session, actor, day=day)
+
+
+@router.get("/settings/working-week")
+def get_working_week(session: DatabaseSession, actor: HrActor) -> WorkingWeek:
+    return WorkingWeek(working_weekdays=settings.get_working_weekdays(session, actor))
+
+
+@router.put("/settings/working-week")
+def set_working_week(
+    session: DatabaseSession, actor: Administrator, body: WorkingWeek
+) -> WorkingWeek:
+    weekdays = settings.set_working_weekdays(session, actor, weekdays=body.working_weekdays)
+    return WorkingWeek(working_weekdays=weekdays)
