@@ -255,6 +255,9 @@ def upgrade() -> None:
             "institution_id", "account_key", name=op.f("uq_loans_institution_id_account_key")
         ),
     )
+    op.create_index(
+        op.f("ix_loans_branch_id_state_id"), "loans", ["branch_id", "state", "id"], unique=False
+    )
     op.create_index(op.f("ix_loans_client_id"), "loans", ["client_id"], unique=False)
     op.create_index(
         op.f("ix_loans_institution_id_id"), "loans", ["institution_id", "id"], unique=False

@@ -14,12 +14,14 @@ from mizania.core.money import sum_amounts
 from mizania.core.references import normalize_reference
 from mizania.core.scope import get_in_scope, lock_in_scope
 from mizania.loans.account_numbers import generate_account_no
+from mizania.loans.cost import compute_loan_cost
 from mizania.loans.credit_limit import check_client_can_borrow
 from mizania.loans.errors import AmountOutOfRangeError, ProductInactiveError, TermOutOfRangeError
 from mizania.loans.models import Installment, Loan, LoanProduct
 from mizania.loans.position import LoanState
 from mizania.loans.recompute import publish_loan_states
 from mizania.loans.schedule import ScheduledInstallment, build_schedule, compute_fee
+from mizania.loans.schemas.outputs import LoanPreview, PreviewInstallment
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,15 +58,23 @@ def preview_loan(
     principal: Decimal,
     term_count: int,
     disbursed_on: date | None = None,
-) -> LoanQuote:
+) -> LoanPreview:
     product = get_in_scope(session, actor, LoanProduct, product_id)
     _check_product_accepts(product, principal, term_count)
-    return quote_loan(
+    quote = quote_loan(
         product,
         principal=principal,
         term_count=term_count,
         disbursed_on=disbursed_on or actor.today,
     )
+    cost = compute_loan_cost(
+        principal=principal,
+        fee=quote.fee,
+        installment_amounts=[installment.amount for installment in quote.installments],
+        period=product.period,
+    )
+    installments = [PreviewInstallment.model_validate(item) for item in quote.installments]
+    return LoanPreview(**dict(cost), installments=installments)
 
 
 def apply_for_loan(
@@ -78,10 +88,12 @@ def apply_for_loan(
     purpose: str,
 ) -> Loan:
     client = lock_in_scope(session, actor, Client, client_id)
-    quote = preview_loan(
-        session, actor, product_id=product_id, principal=principal, term_count=term_count
-    )
+    product = get_in_scope(session, actor, LoanProduct, product_id)
     check_client_can_borrow(session, client, principal)
+    _check_product_accepts(product, principal, term_count)
+    quote = quote_loan(
+        product, principal=principal, term_count=term_count, disbursed_on=actor.today
+    )
     loan = build_loan(client, quote, account_no=generate_account_no(session, actor))
     loan.purpose = purpose
     loan.applied_by = actor.user_id

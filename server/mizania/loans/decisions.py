@@ -3,6 +3,7 @@
 from datetime import date
 from uuid import UUID
 
+from dateutil.relativedelta import relativedelta
 from sqlalchemy.orm import Session
 
 from mizania.audit.recording import update_record
@@ -12,13 +13,16 @@ from mizania.core.clock import get_now, get_start_of_day
 from mizania.core.money import ZERO
 from mizania.core.scope import get_in_scope, lock_in_scope
 from mizania.ledger.models import CashAccount
-from mizania.ledger.periods import get_open_period
+from mizania.ledger.periods import OpenPeriod, get_open_period
 from mizania.loans.credit_limit import check_client_can_borrow
-from mizania.loans.errors import InvalidLoanStateError, SelfApprovalError
+from mizania.loans.errors import DisbursementTooOldError, InvalidLoanStateError, SelfApprovalError
 from mizania.loans.models import Loan
 from mizania.loans.position import OPEN_STATES, LoanState
 from mizania.loans.recompute import publish_loan_states, recompute_loans
 from mizania.loans.schedule import compute_due_date
+
+# A disbursement cannot be undone, so a mistyped year must not start years of penalties.
+MAX_DISBURSEMENT_AGE = relativedelta(years=5)
 
 
 def approve_loan(session: Session, actor: Actor, *, loan_id: UUID) -> Loan:
@@ -61,7 +65,7 @@ def disburse_loan(
     check_client_can_borrow(session, client, loan.principal)
     period = get_open_period(session, actor)
     disbursed_on = disbursed_on or period.today
-    period.check_date(disbursed_on, field="disbursedOn")
+    _check_disbursement_date(period, disbursed_on)
     for installment in loan.installments:
         installment.due_date = compute_due_date(disbursed_on, loan.period, installment.no)
     is_backdated = disbursed_on < period.today
@@ -98,6 +102,15 @@ def check_loan_state(loan: Loan, *expected_states: LoanState) -> None:
     if loan.state not in expected_states:
         raise InvalidLoanStateError(
             f"loan {loan.account_no} is {loan.state}; expected {' or '.join(expected_states)}"
+        )
+
+
+def _check_disbursement_date(period: OpenPeriod, disbursed_on: date) -> None:
+    period.check_date(disbursed_on, field="disbursedOn")
+    earliest_date = period.today - MAX_DISBURSEMENT_AGE
+    if disbursed_on < earliest_date:
+        raise DisbursementTooOldError(
+            f"disbursedOn {disbursed_on} precedes {earliest_date}", earliest_date=earliest_date
         )
 
 

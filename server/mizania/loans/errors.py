@@ -56,3 +56,23 @@ class PaymentBeforeCutoverError(InvalidInputError):
 class DuplicateReceiptError(ConflictError):
     code = "duplicate_receipt"
     field = "receiptNo"
+
+
+class WaiverExceedsPenaltyError(InvalidInputError):
+    code = "waiver_exceeds_penalty"
+    field = "amount"
+
+
+class AmountExceedsCreditError(InvalidInputError):
+    code = "amount_exceeds_credit"
+    field = "amount"
+
+
+class InvalidCreditTargetError(InvalidInputError):
+    code = "invalid_credit_target"
+    field = "targetLoanId"
+
+
+class DisbursementTooOldError(InvalidInputError):
+    code = "disbursement_too_old"
+    field = "disbursedOn"

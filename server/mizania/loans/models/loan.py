@@ -20,6 +20,7 @@ class Loan(LoanTerms, BranchRecord):
         UniqueConstraint("institution_id", "account_key"),
         Index(None, "institution_id", "id"),
         Index(None, "institution_id", "state", "id"),
+        Index(None, "branch_id", "state", "id"),
     )
 
     account_no: Mapped[str]
@@ -73,10 +74,30 @@ class Loan(LoanTerms, BranchRecord):
     def applied_at(self) -> datetime:
         return self.created_at
 
+    @property
+    def repaid_pct(self) -> int:
+        """The share of `total_due` that is no longer owed, rounded down."""
+        if self.disbursed_on is None:
+            return 0
+        unpaid = self.balance - self.penalty_due - self.shortfall
+        return max(int((self.total_due - unpaid) * 100 / self.total_due), 0)
+
     def count_days_late(self, today: date) -> int:
         if self.state is not LoanState.OVERDUE or self.oldest_unpaid_due_date is None:
             return 0
         return (today - self.oldest_unpaid_due_date).days
+
+    def get_last_unpaid_date(self, installment: "Installment", today: date) -> date:
+        """Return the day on which `installment` was settled or written off, or else today."""
+        write_off_date = self.written_off_on if self.state is LoanState.WRITTEN_OFF else None
+        return installment.settled_on or write_off_date or today
+
+    def count_installment_days_late(self, installment: "Installment", today: date) -> int:
+        """Count from the due date, but only once the grace days have passed."""
+        if self.disbursed_on is None:
+            return 0
+        day_count = (self.get_last_unpaid_date(installment, today) - installment.due_date).days
+        return day_count if day_count > self.grace_days else 0
 
 
 class Installment(Base):
