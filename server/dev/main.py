@@ -6,6 +6,7 @@ import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.integrations import create_dev_integrations
+from dev.logins import format_demo_logins
 from dev.settings import API_PORT, load_dev_settings
 from mizania.api import create_app
 
@@ -21,4 +22,6 @@ app.add_middleware(
 )
 
 if __name__ == "__main__":
+    if os.environ.get("SEED_DEMO_DATA") != "false":
+        print(format_demo_logins(), flush=True)
     uvicorn.run(app, host=os.environ.get("API_HOST", "127.0.0.1"), port=API_PORT, access_log=False)

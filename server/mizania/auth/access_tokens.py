@@ -21,12 +21,12 @@ _ALGORITHM = "HS256"
 
 def create_access_token(settings: Settings, sign_in_id: UUID) -> str:
     claims = {"sub": str(sign_in_id), "exp": get_now() + ACCESS_TOKEN_LIFETIME}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), _ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings), _ALGORITHM)
 
 
 def decode_sign_in_id(settings: Settings, access_token: str) -> UUID:
     try:
-        claims = jwt.decode(access_token, settings.secret_key.get_secret_value(), [_ALGORITHM])
+        claims = jwt.decode(access_token, _load_signing_key(settings), [_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError(f"access token is invalid: {error}") from error
     return UUID(claims["sub"])
@@ -52,3 +52,7 @@ def create_user_actor(user: StaffUser, timezone: str) -> Actor:
         role=user.role,
         branch_id=user.branch_id if user.role in BRANCH_LIMITED_ROLES else None,
     )
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), _ALGORITHM)

@@ -1,0 +1,5 @@
+from mizania.core.errors import ForbiddenError
+
+
+class SignupClosedError(ForbiddenError):
+    code = "signup_closed"
