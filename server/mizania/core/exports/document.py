@@ -30,6 +30,8 @@ class Column:
     title: str
     width: float = 1
     is_numeric: bool = False
+    # False keeps a column, such as a record's id, in the CSV file only.
+    is_printed: bool = True
 
 
 @dataclass(frozen=True)

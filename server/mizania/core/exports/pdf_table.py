@@ -1,9 +1,11 @@
 """Lays out a `Table` for a PDF, with its header repeated on every page."""
 
 from collections.abc import Sequence
+from itertools import compress
 from typing import Any
 
 from reportlab.lib.colors import white
+from reportlab.lib.enums import TA_LEFT, TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.platypus import LongTable, Paragraph
@@ -28,17 +30,21 @@ _HEADER_STYLE = ParagraphStyle("header", BOLD_STYLE, textColor=white)
 
 
 def build_pdf_table(columns: Sequence[Column], rows: Sequence[Row], width: float) -> LongTable:
-    total_width = sum(column.width for column in columns)
-    widths = [width * column.width / total_width for column in columns]
+    printed_columns = [column for column in columns if column.is_printed]
+    total_width = sum(column.width for column in printed_columns)
+    widths = [width * column.width / total_width for column in printed_columns]
 
     def build_cells(cells: Sequence[Cell], style: ParagraphStyle) -> list[str | Paragraph]:
+        printed_cells = compress(cells, (column.is_printed for column in columns))
         return [
             _build_cell(cell, column, column_width, style)
-            for cell, column, column_width in zip(cells, columns, widths, strict=True)
+            for cell, column, column_width in zip(
+                printed_cells, printed_columns, widths, strict=True
+            )
         ]
 
     content = [build_cells([column.title for column in columns], _HEADER_STYLE)]
-    commands = _list_table_commands(columns)
+    commands = _list_table_commands(printed_columns)
     for index, row in enumerate(rows, start=1):
         is_body = row.style is RowStyle.BODY
         content.append(build_cells(row.cells, BODY_STYLE if is_body else BOLD_STYLE))
@@ -51,7 +57,7 @@ def _build_cell(cell: Cell, column: Column, width: float, style: ParagraphStyle)
     text = format_cell(cell)
     if stringWidth(text, style.fontName, style.fontSize) <= width - 2 * _HORIZONTAL_PADDING:
         return text
-    cell_style = ParagraphStyle("cell", style, alignment="right" if column.is_numeric else "left")
+    cell_style = ParagraphStyle("cell", style, alignment=TA_RIGHT if column.is_numeric else TA_LEFT)
     return create_paragraph(text, cell_style)
 
 
