@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, Select, func, or_, select
 from sqlalchemy.orm import Session
 
 from mizania.audit.recording import create_record, update_record
+from mizania.clients.search import build_words_filter
 from mizania.core.actor import Actor
 from mizania.core.database import raise_on_duplicate
 from mizania.core.pagination import fetch_page
@@ -97,8 +98,8 @@ def _build_employed_since_filter(day: date) -> ColumnElement[bool]:
 
 def _build_search_filter(search: str) -> ColumnElement[bool]:
     return or_(
-        Employee.name.icontains(search, autoescape=True),
-        Employee.role.icontains(search, autoescape=True),
+        build_words_filter(func.fold_text(Employee.name), search),
+        build_words_filter(func.fold_text(Employee.role), search),
         Employee.national_id == normalize_reference(search),
         Employee.phone == normalize_phone(search),
     )

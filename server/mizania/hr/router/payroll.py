@@ -2,10 +2,12 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Query
+from fastapi.responses import StreamingResponse
 
+from mizania.core.exports.responses import CSV_MEDIA_TYPE, PDF_MEDIA_TYPE, describe_download
 from mizania.core.pagination import Page, PageQuery, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
-from mizania.hr import overview, payroll, review
+from mizania.hr import exports, overview, payroll, review
 from mizania.hr.router.dependencies import HrActor
 from mizania.hr.schemas.payroll import (
     HrOverview,
@@ -63,3 +65,25 @@ def pay_payroll_run(
 ) -> PayrollRunDetail:
     payroll.pay_run(session, actor, run_id=run_id, method=body.method, paid_on=body.paid_on)
     return review.review_run(session, actor, run_id=run_id)
+
+
+@router.get(
+    "/payroll-runs/{run_id}/payment-list",
+    response_class=StreamingResponse,
+    responses=describe_download(CSV_MEDIA_TYPE),
+)
+def export_payment_list(
+    session: DatabaseSession, actor: HrActor, run_id: UUID
+) -> StreamingResponse:
+    return exports.export_payment_list(session, actor, run_id=run_id)
+
+
+@router.get(
+    "/payroll-runs/{run_id}/payslips/{employee_id}",
+    response_class=StreamingResponse,
+    responses=describe_download(PDF_MEDIA_TYPE),
+)
+def export_payslip(
+    session: DatabaseSession, actor: HrActor, run_id: UUID, employee_id: UUID
+) -> StreamingResponse:
+    return exports.export_payslip(session, actor, run_id=run_id, employee_id=employee_id)
