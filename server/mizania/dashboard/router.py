@@ -1,3 +1,28 @@
-from mizania.core.routing import create_router
+from typing import Annotated
+
+from fastapi import Query
+
+from mizania.auth.dependencies import require_permission
+from mizania.auth.permissions import Permission
+from mizania.core.actor import Actor
+from mizania.core.routing import DatabaseSession, create_router
+from mizania.dashboard import collections, service
+from mizania.dashboard.schemas import CollectionTrend, Dashboard, DashboardQuery
 
 router = create_router("dashboard")
+
+LoanViewer = Annotated[Actor, require_permission(Permission.VIEW_LOANS)]
+
+
+@router.get("/dashboard")
+def get_dashboard(
+    session: DatabaseSession, actor: LoanViewer, query: Annotated[DashboardQuery, Query()]
+) -> Dashboard:
+    return service.get_dashboard(session, actor, query.branch_id)
+
+
+@router.get("/dashboard/collection-trend")
+def get_collection_trend(
+    session: DatabaseSession, actor: LoanViewer, query: Annotated[DashboardQuery, Query()]
+) -> CollectionTrend:
+    return collections.get_collection_trend(session, actor, query.branch_id)

@@ -7,10 +7,11 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, selectinload
 
 from mizania.core.actor import Actor
 from mizania.core.models import generate_id
+from mizania.core.scope import select_in_scope
 from mizania.ledger.chart import get_account_id
 from mizania.ledger.models import AccountKey, EntryKind, JournalEntry, JournalLine
 from mizania.ledger.periods import OpenPeriod
@@ -68,6 +69,30 @@ def post_entries(
         session.flush()
         session.connection().execute(insert(JournalEntry), entry_rows)
         session.connection().execute(insert(JournalLine), line_rows)
+
+
+def cancel_entries(session: Session, actor: Actor, period: OpenPeriod, source_id: UUID) -> None:
+    """Post the opposite of every entry of `source_id`, on the same date if that is still open."""
+    entries = session.scalars(
+        select_in_scope(actor, JournalEntry)
+        .where(JournalEntry.source_id == source_id)
+        .options(selectinload(JournalEntry.lines))
+        .order_by(JournalEntry.id)
+    )
+    post_entries(session, actor, period, [_build_opposite_entry(entry) for entry in entries])
+
+
+def _build_opposite_entry(entry: JournalEntry) -> NewEntry:
+    return NewEntry(
+        branch_id=entry.branch_id,
+        event_date=entry.date,
+        kind=entry.kind,
+        source_id=entry.source_id,
+        loan_id=entry.loan_id,
+        description=entry.description,
+        debits={line.account_id: -line.amount for line in entry.lines if line.amount < 0},
+        credits={line.account_id: line.amount for line in entry.lines if line.amount > 0},
+    )
 
 
 def _list_signed_amounts(actor: Actor, entry: NewEntry) -> list[tuple[UUID, Decimal]]:
