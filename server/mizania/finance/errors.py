@@ -10,6 +10,10 @@ class InactiveCategoryError(InvalidInputError):
     field = "categoryId"
 
 
+class ReceiptAlreadyAttachedError(ConflictError):
+    code = "receipt_already_attached"
+
+
 class SameAccountError(InvalidInputError):
     code = "same_account"
     field = "toAccount"

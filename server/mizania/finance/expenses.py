@@ -6,11 +6,13 @@ from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.orm import Session, joinedload
 
 from mizania.audit.recording import update_record
+from mizania.auth.permissions import Permission
 from mizania.core.actor import Actor
 from mizania.core.money import ZERO
 from mizania.core.pagination import ResultPage, fetch_page
 from mizania.core.scope import get_in_scope, lock_in_scope
-from mizania.finance.errors import InactiveCategoryError
+from mizania.files.access import claim_file
+from mizania.finance.errors import InactiveCategoryError, ReceiptAlreadyAttachedError
 from mizania.finance.models import Expense, ExpenseCategory
 from mizania.finance.posted_records import build_entry, store_record, void_record
 from mizania.finance.schemas.common import AmountTotal
@@ -24,7 +26,9 @@ def record_expense(session: Session, actor: Actor, *, values: ExpenseInput) -> E
     category = get_in_scope(session, actor, ExpenseCategory, values.category_id)
     if not category.active:
         raise InactiveCategoryError(f"expense category {category.name!r} is inactive")
-    expense = Expense(**values.model_dump(exclude={"receipt_file_id"}))
+    if values.receipt_path:
+        _claim_receipt(session, actor, values.receipt_path)
+    expense = Expense(**values.model_dump())
     period = store_record(session, actor, expense, action="expense.recorded")
     entry = build_entry(
         expense,
@@ -34,14 +38,19 @@ def record_expense(session: Session, actor: Actor, *, values: ExpenseInput) -> E
         credit=expense.paid_from.key,
     )
     post_entries(session, actor, period, [entry])
-    if values.receipt_file_id:
-        attach_receipt(session, actor, expense_id=expense.id, file_id=values.receipt_file_id)
     return expense
 
 
-def attach_receipt(session: Session, actor: Actor, *, expense_id: UUID, file_id: UUID) -> Expense:
+def attach_receipt(
+    session: Session, actor: Actor, *, expense_id: UUID, receipt_path: str
+) -> Expense:
+    """Add a receipt later. One that is already attached is audit evidence, and stays."""
     expense = lock_in_scope(session, actor, Expense, expense_id)
-    values = {"receipt_path": f"/files/{file_id}"}
+    if expense.receipt_path not in (None, receipt_path):
+        raise ReceiptAlreadyAttachedError(f"expense {expense_id} has {expense.receipt_path}")
+    if expense.receipt_path is None:
+        _claim_receipt(session, actor, receipt_path)
+    values = {"receipt_path": receipt_path}
     update_record(session, actor, expense, values, action="expense.receipt_attached")
     return expense
 
@@ -65,6 +74,17 @@ def sum_expenses(session: Session, actor: Actor, *, query: ExpenseFilter) -> Amo
         _build_expense_filter(actor, query), Expense.voided_at.is_(None)
     )
     return AmountTotal(amount=session.scalar(statement) or ZERO)
+
+
+def _claim_receipt(session: Session, actor: Actor, path: str) -> None:
+    claim_file(
+        session,
+        actor,
+        path,
+        field="receiptPath",
+        permission=Permission.MANAGE_FINANCE,
+        branch_id=None,
+    )
 
 
 def _build_expense_filter(actor: Actor, query: ExpenseFilter) -> ColumnElement[bool]:

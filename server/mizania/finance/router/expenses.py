@@ -81,7 +81,9 @@ def get_expense(session: DatabaseSession, actor: Accountant, expense_id: UUID) -
 def attach_expense_receipt(
     session: DatabaseSession, actor: Accountant, expense_id: UUID, body: ExpenseReceiptInput
 ) -> Expense:
-    return expenses.attach_receipt(session, actor, expense_id=expense_id, file_id=body.file_id)
+    return expenses.attach_receipt(
+        session, actor, expense_id=expense_id, receipt_path=body.receipt_path
+    )
 
 
 @router.post("/expenses/{expense_id}/void", response_model=ExpenseDetail)

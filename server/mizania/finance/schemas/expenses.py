@@ -5,6 +5,7 @@ from pydantic import AliasPath, Field
 
 from mizania.core.pagination import PageQuery
 from mizania.core.schemas import ApiModel, Name, ShortText
+from mizania.files.schemas import FilePath
 from mizania.finance.schemas.common import PostedRecordInput, PostedRecordSummary
 from mizania.ledger.models import CashAccount
 from mizania.ledger.schemas import LedgerFilter
@@ -43,11 +44,11 @@ class ExpenseInput(PostedRecordInput):
     payee: Name
     paid_from: CashAccount
     note: ShortText = ""
-    receipt_file_id: UUID | None = None
+    receipt_path: FilePath | None = None
 
 
 class ExpenseReceiptInput(ApiModel):
-    file_id: UUID
+    receipt_path: FilePath
 
 
 class ExpenseSummary(PostedRecordSummary):
