@@ -11,6 +11,7 @@ def upgrade() -> None:
     _add_client_search()
     op.add_column("clients", sa.Column("status_reason", sa.Text(), nullable=True))
     _create_files()
+    _create_documents()
 
 
 def _add_client_search() -> None:
@@ -66,4 +67,23 @@ def _create_files() -> None:
         "files",
         ["unclaimed_since"],
         postgresql_where=sa.text("unclaimed_since IS NOT NULL"),
+    )
+
+
+def _create_documents() -> None:
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column("institution_id", sa.Uuid(), sa.ForeignKey("institutions.id"), nullable=False),
+        sa.Column("owner_type", sa.String(length=40), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False, index=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name", sa.Text(), sa.Computed("fold_text(name)", persisted=True), nullable=False
+        ),
+        sa.Column("file_id", sa.Uuid(), sa.ForeignKey("files.id"), nullable=False, unique=True),
+        sa.Column("uploaded_by", sa.Uuid(), sa.ForeignKey("staff_users.id"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Index("ix_documents_institution_id_id", "institution_id", "id"),
+        sa.Index("ix_documents_institution_id_owner_type_id", "institution_id", "owner_type", "id"),
     )
