@@ -8,6 +8,7 @@ import time_machine
 from dateutil.relativedelta import relativedelta
 
 from dev.demo.context import DemoContext
+from dev.demo.institution import STAFF_NAMES
 from mizania.core.actor import Role
 from mizania.core.clock import get_start_of_day
 from mizania.hr.attendance import get_attendance_sheet
@@ -36,14 +37,14 @@ class DemoEmployee(NamedTuple):
 
 
 _EMPLOYEES = [
-    DemoEmployee("Daniel Kiprono", "Branch manager", 0, 32_000, 3_000, 5_150),
-    DemoEmployee("Faith Mwende", "Accountant", 0, 24_000, 1_500, 2_620),
-    DemoEmployee("Lucy Atieno", "HR officer", 0, 19_000, 1_000, 2_050),
-    DemoEmployee("Brian Otieno", "Loan officer", 0, 18_000, 2_500, 2_100),
-    DemoEmployee("Halima Abdi", "Loan officer", -1, 18_000, 2_500, 2_100),
-    DemoEmployee("Kevin Mutua", "Field officer", -1, 16_500, 2_000, 1_900, tenure_days=45),
-    DemoEmployee("Esther Njoki", "Cashier", -1, 16_000, 500, 1_690),
-    DemoEmployee("Samuel Wekesa", "Office assistant", 0, 15_500, 0, 1_590),
+    DemoEmployee(STAFF_NAMES[Role.MANAGER], "Manager", 0, 26_000, 2_000, 2_950),
+    DemoEmployee(STAFF_NAMES[Role.ACCOUNTANT], "Accountant", 0, 20_000, 1_000, 2_150),
+    DemoEmployee(STAFF_NAMES[Role.HR], "HR officer", 0, 17_000, 500, 1_790),
+    DemoEmployee(STAFF_NAMES[Role.OFFICER], "Loan officer", 0, 16_000, 2_000, 1_850),
+    DemoEmployee("Halima Abdi", "Loan officer", 1, 16_000, 2_000, 1_850),
+    DemoEmployee("Kevin Kiprono", "Loan officer", 2, 15_500, 2_000, 1_790),
+    DemoEmployee("Esther Njoki", "Cashier, part time", 1, 9_000, 0, 930),
+    DemoEmployee("Samuel Wekesa", "Rider, part time", 2, 8_000, 1_000, 930, tenure_days=45),
 ]
 
 _STATUS_WEIGHTS = {

@@ -85,7 +85,7 @@ def get_employee_month(
             )
             for day in work_month.days
         ],
-        counts=AttendanceCounts(**Counter(statuses.values()), unmarked=len(missing_days)),
+        counts=count_statuses(statuses.get(day) for day in [*statuses, *missing_days]),
     )
 
 

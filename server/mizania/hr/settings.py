@@ -1,4 +1,4 @@
-"""The institution's working week."""
+"""The institution's working week and public holidays."""
 
 from collections.abc import Collection
 
@@ -10,7 +10,8 @@ from mizania.core.database import raise_on_duplicate
 from mizania.core.errors import ConflictError
 from mizania.core.scope import select_in_scope
 from mizania.hr.models import PayrollSettings
-from mizania.hr.work_calendar import DEFAULT_WORKING_WEEKDAYS, WorkMonth
+from mizania.hr.schemas.attendance import PublicHoliday
+from mizania.hr.work_calendar import DEFAULT_WORKING_WEEKDAYS, WorkMonth, get_holiday_names
 from mizania.institutions.lookup import get_institution
 
 
@@ -30,6 +31,12 @@ def set_working_weekdays(session: Session, actor: Actor, *, weekdays: Collection
         with raise_on_duplicate(ConflictError("payroll settings were saved concurrently")):
             create_record(session, actor, settings, action=action)
     return settings.working_weekdays
+
+
+def list_public_holidays(session: Session, actor: Actor) -> list[PublicHoliday]:
+    """Return the holidays of the current year."""
+    names = get_holiday_names(get_institution(session, actor).country, actor.today.year)
+    return [PublicHoliday(date=day, name=name) for day, name in names.items()]
 
 
 def load_work_month(session: Session, actor: Actor, month: str) -> WorkMonth:

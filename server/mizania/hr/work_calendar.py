@@ -44,15 +44,19 @@ class WorkMonth:
 
     @cached_property
     def holiday_names(self) -> dict[date, str]:
-        if self.country not in holidays.list_supported_countries():
-            return {}
-        year = self.days[0].year
-        return dict(holidays.country_holidays(self.country, years=year, language="en_US"))
+        return get_holiday_names(self.country, self.days[0].year)
 
     def get_day_kind(self, day: date) -> DayKind:
         if day in self.holiday_names:
             return DayKind.HOLIDAY
         return DayKind.WORKING if day in self.working_days else DayKind.NON_WORKING
+
+
+def get_holiday_names(country: str, year: int) -> dict[date, str]:
+    """Return the year's public holidays in date order; none if the library lacks `country`."""
+    if country not in holidays.list_supported_countries():
+        return {}
+    return dict(sorted(holidays.country_holidays(country, years=year, language="en_US").items()))
 
 
 def get_month(day: date) -> str:

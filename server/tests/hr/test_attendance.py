@@ -114,3 +114,9 @@ def test_empty_working_week_is_refused(lender):
 
 def test_only_an_administrator_changes_the_working_week(lender):
     assert set_working_week(lender.hr, [1]).status_code == 403
+
+
+def test_public_holidays_are_those_of_the_country_this_year(lender):
+    holidays = lender.hr.get("/public-holidays").json()
+
+    assert {"date": "2026-10-20", "name": "Mashujaa Day"} in holidays

@@ -7,6 +7,7 @@ from mizania.hr.schemas.attendance import (
     AttendanceInput,
     AttendanceMonth,
     AttendanceSheet,
+    PublicHoliday,
     WorkingWeek,
 )
 from mizania.hr.schemas.fields import Month
@@ -32,6 +33,11 @@ def mark_attendance(
 ) -> AttendanceSheet:
     marking.mark_attendance(session, actor, day=day, marks=body.marks)
     return attendance.get_attendance_sheet(session, actor, day=day)
+
+
+@router.get("/public-holidays")
+def list_public_holidays(session: DatabaseSession, actor: HrActor) -> list[PublicHoliday]:
+    return settings.list_public_holidays(session, actor)
 
 
 @router.get("/settings/working-week")

@@ -15,6 +15,11 @@ class WorkingWeek(ApiModel):
     )
 
 
+class PublicHoliday(ApiModel):
+    date: date
+    name: str
+
+
 class AttendanceMark(ApiModel):
     employee_id: UUID
     status: AttendanceStatus
