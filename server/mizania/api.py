@@ -6,10 +6,14 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from mizania.auth.socket_authorizer import SignInSocketAuthorizer
 from mizania.core.database import create_database_engine, create_session_factory
 from mizania.core.error_handlers import ErrorBody, register_error_handlers
 from mizania.core.settings import Settings
+from mizania.events.sockets import SocketServer
 from mizania.integrations import Integrations
+from mizania.lifespan import run_background_work
+from mizania.paybill.receiver import PaybillReceiver
 from mizania.routers import ROUTERS
 
 
@@ -20,6 +24,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
         responses={"default": {"model": ErrorBody, "description": "Error"}},
         generate_unique_id_function=_get_operation_id,
         docs=None,
+        lifespan=run_background_work,
     )
     engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
     app.state.settings = settings
@@ -28,6 +33,11 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     app.state.engine = engine
     app.state.session_factory = create_session_factory(engine)
     app.state.transaction_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.paybill_receiver = PaybillReceiver(settings)
+    app.state.socket_server = SocketServer(
+        SignInSocketAuthorizer(settings, app.state.session_factory)
+    )
+    app.mount("/socket.io", app.state.socket_server.asgi_app)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

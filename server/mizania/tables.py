@@ -17,7 +17,9 @@ import mizania.loans.models
 import mizania.mail.models
 import mizania.messaging.models
 import mizania.paybill.models
+import mizania.payments.models
 import mizania.support.models
+import mizania.ussd.models
 from mizania.core.models import Base
 
 metadata = Base.metadata

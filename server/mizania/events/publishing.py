@@ -11,13 +11,15 @@ from mizania.core.schemas import ApiModel
 
 CHANNEL = "mizania_events"
 
+EventName = Literal["payment.matched", "payment.unmatched", "payment.reversed", "loan.state"]
+
 _NOTIFY_ALL = select(func.pg_notify(CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text)))))
 
 
 class LiveEvent(ApiModel):
     """Carries ids only; the app refetches the records with its own permissions."""
 
-    name: Literal["payment.matched", "payment.unmatched", "payment.reversed", "loan.state"]
+    name: EventName
     institution_id: UUID
     branch_id: UUID
     loan_id: UUID | None = None

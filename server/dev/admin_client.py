@@ -1,0 +1,25 @@
+"""An HTTP client for the running development server, signed in as the demo administrator."""
+
+import json
+from pathlib import Path
+
+import httpx2
+
+from dev.settings import API_PORT
+
+_TEST_LOGINS_PATH = Path(__file__).parents[2] / "dev" / "test-logins.json"
+
+
+def create_admin_client() -> httpx2.Client:
+    logins = json.loads(_TEST_LOGINS_PATH.read_text())
+    client = httpx2.Client(base_url=f"http://localhost:{API_PORT}")
+    credentials = {"email": logins["emails"]["admin"], "password": logins["password"]}
+    try:
+        response = client.post("/auth/login", json=credentials).raise_for_status()
+    except httpx2.HTTPError as error:
+        raise SystemExit(
+            f"Cannot sign in to the demo institution at {client.base_url}: {error}\n"
+            "Start it with `npm run dev`, or pass --url."
+        ) from None
+    client.headers["Authorization"] = f"Bearer {response.json()['accessToken']}"
+    return client
