@@ -1,0 +1,39 @@
+"""The dates and branch that a report covers."""
+
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from pydantic import Field
+from sqlalchemy.orm import Session
+
+from mizania.core.actor import Actor
+from mizania.core.errors import ReversedDateRangeError
+from mizania.core.schemas import ApiModel, DateInput
+from mizania.institutions.lookup import get_branch
+
+
+class ReportQuery(ApiModel):
+    start: DateInput | None = Field(None, alias="from", description="Default: first of the month")
+    end: DateInput | None = Field(None, alias="to", description="Inclusive. Default: today")
+    branch_id: UUID | None = None
+
+
+@dataclass(frozen=True)
+class ReportScope:
+    """Both dates are inclusive. The branch is None when the report covers every branch."""
+
+    start: date
+    end: date
+    branch_id: UUID | None
+    branch_name: str | None
+
+
+def resolve_scope(session: Session, actor: Actor, query: ReportQuery) -> ReportScope:
+    end = query.end or actor.today
+    start = query.start or end.replace(day=1)
+    if start > end:
+        raise ReversedDateRangeError(f"to {end} is before from {start}")
+    branch_id = query.branch_id or actor.branch_id
+    branch_name = get_branch(session, actor, branch_id).name if branch_id else None
+    return ReportScope(start, end, branch_id, branch_name)

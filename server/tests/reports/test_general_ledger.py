@@ -1,0 +1,65 @@
+import pytest
+
+from mizania.ledger.chart import get_account_id
+from mizania.ledger.models import AccountKey
+from tests.support.reports import build_example_books, get_report, parse_csv, pay_rent
+
+
+@pytest.fixture
+def bank_id(lender):
+    return get_account_id(lender.institution.id, AccountKey.BANK)
+
+
+def export_rows(lender, **params):
+    response = lender.accountant.get(
+        "/reports/general-ledger/export", params={"format": "csv", **params}
+    )
+    header, *rows = parse_csv(response.content)
+    return [dict(zip(header, row, strict=True)) for row in rows]
+
+
+def test_account_moves_from_its_opening_to_its_closing_balance(lender, clock, bank_id):
+    build_example_books(lender)
+    clock.move_to("2026-03-01")
+    pay_rent(lender, "500")
+
+    [bank] = get_report(lender, "general-ledger", accountId=bank_id)["accounts"]
+
+    figures = [bank[name] for name in ("openingBalance", "debits", "credits", "closingBalance")]
+    assert figures == ["85360.00", "0.00", "500.00", "84860.00"]
+
+
+def test_debits_equal_credits(lender):
+    build_example_books(lender)
+
+    report = get_report(lender, "general-ledger")
+
+    assert report["totalDebits"] == report["totalCredits"] == "120200.00"
+
+
+def test_export_lists_lines_with_a_running_balance(lender, bank_id):
+    build_example_books(lender)
+
+    rows = export_rows(lender, accountId=bank_id)
+
+    assert [(row["Type"], row["Debit"], row["Credit"], row["Balance"]) for row in rows] == [
+        ("", "", "", "0.00"),
+        ("Investor transaction", "100000.00", "", "100000.00"),
+        ("Disbursement", "", "11640.00", "88360.00"),
+        ("Expense", "", "3000.00", "85360.00"),
+        ("", "100000.00", "14640.00", "85360.00"),
+    ]
+
+
+def test_exported_payment_lines_carry_the_receipt_number(lender):
+    payment = build_example_books(lender)
+
+    rows = export_rows(lender)
+
+    assert {row["Receipt"] for row in rows if row["Type"] == "Payment"} == {payment.receipt_no}
+
+
+def test_account_of_another_institution_is_not_found(other_lender, bank_id):
+    response = other_lender.accountant.get(f"/reports/general-ledger?accountId={bank_id}")
+
+    assert response.status_code == 404
