@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 from mizania.audit.models import AuditLog
@@ -27,6 +29,11 @@ EXPECTED_FIGURES = {
 
 def export_report(user, name, export_format):
     return user.get(f"/reports/{name}/export?from=2026-02-01&format={export_format}")
+
+
+@pytest.fixture
+def mailer(app, monkeypatch):
+    monkeypatch.setattr(app.state, "mailer", Mock())
 
 
 @pytest.fixture
