@@ -20,6 +20,9 @@ from mizania.loans.models import Loan
 from mizania.loans.position import OPEN_STATES, LoanState
 from mizania.loans.recompute import publish_loan_states, recompute_loans
 from mizania.loans.schedule import compute_due_date
+from mizania.messaging.models import SmsEvent
+from mizania.messaging.outbox import LoanNotice, queue_template_messages
+from mizania.messaging.placeholders import LoanFigures
 
 # A disbursement cannot be undone, so a mistyped year must not start years of penalties.
 MAX_DISBURSEMENT_AGE = relativedelta(years=5)
@@ -80,6 +83,7 @@ def disburse_loan(
     }
     update_record(session, actor, loan, values, action="loan.disbursed")
     recompute_loans(session, actor, period, [loan])
+    _queue_disbursement_message(session, actor, loan)
     return loan
 
 
@@ -112,6 +116,18 @@ def _check_disbursement_date(period: OpenPeriod, disbursed_on: date) -> None:
         raise DisbursementTooOldError(
             f"disbursedOn {disbursed_on} precedes {earliest_date}", earliest_date=earliest_date
         )
+
+
+def _queue_disbursement_message(session: Session, actor: Actor, loan: Loan) -> None:
+    figures = LoanFigures(
+        account=loan.account_no,
+        amount=loan.principal - loan.fee,
+        balance=loan.balance,
+        due=loan.oldest_unpaid_due_date,
+    )
+    queue_template_messages(
+        session, actor, SmsEvent.DISBURSED, [LoanNotice(loan.client_id, figures)]
+    )
 
 
 def _lock_client_and_loan(session: Session, actor: Actor, loan_id: UUID) -> tuple[Client, Loan]:

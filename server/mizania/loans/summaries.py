@@ -1,10 +1,11 @@
 """The loan list, and the row that every list of loans shares."""
 
-from sqlalchemy import ColumnElement, Select, func, or_, select
+from sqlalchemy import ColumnElement, Select, func, select, union
 from sqlalchemy.orm import Session, selectinload
 
 from mizania.auth.permissions import Permission, has_permission
 from mizania.clients.models import Client
+from mizania.clients.search import build_client_search_filter
 from mizania.core.actor import Actor
 from mizania.core.pagination import ResultPage, fetch_page
 from mizania.core.references import normalize_reference
@@ -74,10 +75,18 @@ def count_loans_by_state(session: Session, actor: Actor, *, loan_filter: LoanFil
 
 
 def build_loan_search_filter(actor: Actor, search: str) -> ColumnElement[bool]:
-    return or_(
-        Loan.account_key.contains(normalize_reference(search), autoescape=True),
-        Loan.client.has(Client.full_name.icontains(search, autoescape=True)),
+    """Match loans by part of the account number, or by their client's name, phone or ID."""
+    by_client = (
+        select(Loan.id)
+        .join(Loan.client)
+        .where(Client.institution_id == actor.institution_id, build_client_search_filter(search))
     )
+    by_account_no = select(Loan.id).where(
+        Loan.institution_id == actor.institution_id,
+        Loan.account_key.contains(normalize_reference(search) or search, autoescape=True),
+    )
+    # Each branch of a union uses its own index, which an OR across two tables cannot.
+    return Loan.id.in_(union(by_client.correlate(None), by_account_no.correlate(None)))
 
 
 def _list_conditions(actor: Actor, loan_filter: LoanFilter) -> list[ColumnElement[bool]]:

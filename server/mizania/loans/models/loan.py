@@ -21,6 +21,12 @@ class Loan(LoanTerms, BranchRecord):
         Index(None, "institution_id", "id"),
         Index(None, "institution_id", "state", "id"),
         Index(None, "branch_id", "state", "id"),
+        Index(
+            "ix_loans_account_key_trigrams",
+            "account_key",
+            postgresql_using="gin",
+            postgresql_ops={"account_key": "gin_trgm_ops"},
+        ),
     )
 
     account_no: Mapped[str]
