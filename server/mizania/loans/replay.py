@@ -79,6 +79,10 @@ def _apply_opening_balance(position: LoanPosition, opening: OpeningBalance) -> N
         oldest_unpaid = (position.collectible_installments or position.installments[-1:])[0]
         oldest_unpaid.exact_penalty = oldest_unpaid.penalty_charged = opening.penalty
         oldest_unpaid.settled_on = None
+        # Money paid beyond the schedule settles the penalty before it counts as credit.
+        position.credit -= _pay_installment(
+            oldest_unpaid, position.credit, opening.cutover_on
+        ).total
     position.opening_split = Split(
         principal=-position.principal_outstanding, credit=position.credit
     )
