@@ -9,6 +9,8 @@ from pydantic.alias_generators import to_camel
 from mizania.auth.socket_authorizer import SignInSocketAuthorizer
 from mizania.core.database import create_database_engine, create_session_factory
 from mizania.core.error_handlers import ErrorBody, register_error_handlers
+from mizania.core.health import router as health_router
+from mizania.core.middleware import register_middleware
 from mizania.core.settings import Settings
 from mizania.events.sockets import SocketServer
 from mizania.integrations import Integrations
@@ -39,7 +41,8 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     )
     app.mount("/socket.io", app.state.socket_server.asgi_app)
     register_error_handlers(app)
-    for router in ROUTERS:
+    register_middleware(app)
+    for router in (health_router, *ROUTERS):
         app.include_router(router)
     return app
 

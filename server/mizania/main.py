@@ -1,7 +1,10 @@
 """The production entry point of the API: `uvicorn mizania.main:app`."""
 
 from mizania.api import create_app
-from mizania.core.settings import Settings
+from mizania.core.logs import configure_logging
+from mizania.core.settings import Settings, load_settings
 from mizania.integrations import create_integrations
 
-app = create_app(Settings(), create_integrations())
+settings = load_settings(Settings)
+configure_logging(settings.log_level)
+app = create_app(settings, create_integrations())

@@ -1,4 +1,4 @@
-"""Create refresh tokens, password resets, rate limit counters and the mail outbox"""
+"""Create refresh tokens, password resets, rate limits, the mail outbox and audit indexes"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -56,6 +56,13 @@ def upgrade() -> None:
         sa.Column("filename", sa.Text(), nullable=False),
         sa.Column("media_type", sa.Text(), nullable=False),
         sa.Column("content", sa.LargeBinary(), nullable=False),
+    )
+    op.create_index(None, "audit_logs", ["institution_id", "entity", "created_at", "id"])
+    op.create_index(
+        None,
+        "audit_logs",
+        ["user_id", "created_at", "id"],
+        postgresql_where=sa.text("user_id IS NOT NULL"),
     )
 
 

@@ -17,7 +17,9 @@ from mizania.auth.schemas import AuthTokens
 from mizania.auth.sign_ins import end_user_sign_ins, lock_active_user, start_sign_in
 from mizania.core.actor import Actor
 from mizania.core.clock import get_now
+from mizania.core.errors import NotFoundError
 from mizania.core.settings import Settings
+from mizania.institutions.lookup import create_system_actor
 from mizania.institutions.models import Institution
 from mizania.mail.outbox import queue_email
 
@@ -117,6 +119,17 @@ def confirm_password_reset(
         session, actor, settings, user, password=new_password, action="user.password_reset"
     )
     return start_sign_in(session, settings, user)
+
+
+def replace_password_as_operator(session: Session, settings: Settings, *, email: str) -> str:
+    """Give the user a random password and return it. The audit log names no user for this."""
+    user = lock_active_user(session, email)
+    if user is None:
+        raise NotFoundError(f"no active user has the email {email}")
+    actor = create_system_actor(session.get_one(Institution, user.institution_id))
+    password = secrets.token_urlsafe(12)
+    store_password(session, actor, settings, user, password=password, action="user.password_set")
+    return password
 
 
 def _consume_reset_code(session: Session, settings: Settings, user: StaffUser, code: str) -> bool:

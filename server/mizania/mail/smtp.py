@@ -9,6 +9,7 @@ from typing import Literal
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from mizania.core.settings import load_settings
 from mizania.mail.mailer import Mailer
 
 
@@ -47,5 +48,5 @@ class SmtpMailer:
 
 
 def create_smtp_mailer() -> Mailer | None:
-    settings = SmtpSettings()
+    settings = load_settings(SmtpSettings)
     return SmtpMailer(settings.host, settings) if settings.host else None

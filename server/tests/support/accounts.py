@@ -1,7 +1,11 @@
 from uuid import uuid4
 
+from fastapi.testclient import TestClient
+from sqlalchemy import select
+
 from mizania.auth.hashing import hash_password
 from mizania.auth.models import StaffUser
+from mizania.mail.models import OutboxEmail
 
 PASSWORD = "correct horse battery"
 
@@ -34,3 +38,30 @@ def give_password(lender, user):
         record = session.get_one(StaffUser, user.id)
         record.password_hash = hash_password(lender._http.app.state.settings, PASSWORD)
         return record.email
+
+
+def create_phone(app):
+    """Return an HTTP client with its own network address, and so its own rate limits."""
+    return TestClient(app, client=(uuid4().hex, 50000))
+
+
+def sign_in(phone, email, password=PASSWORD):
+    return phone.post("/auth/login", json={"email": email, "password": password})
+
+
+def refresh(phone, tokens):
+    return phone.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
+
+
+def build_authorization(tokens):
+    return {"Authorization": f"Bearer {tokens['accessToken']}"}
+
+
+def get_current_user(phone, tokens):
+    return phone.get("/auth/me", headers=build_authorization(tokens))
+
+
+def list_queued_emails(lender):
+    statement = select(OutboxEmail).filter_by(institution_id=lender.institution.id)
+    with lender.begin() as session:
+        return session.scalars(statement.order_by(OutboxEmail.id)).all()

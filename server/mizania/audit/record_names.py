@@ -1,0 +1,54 @@
+"""The names by which people know records of any domain.
+
+Tables are looked up in the metadata, because this domain cannot import the ones above it.
+"""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import Select, Text, any_, bindparam, cast, select, union_all
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+from sqlalchemy.types import Uuid
+
+from mizania.core.models import Base
+
+_NAME_COLUMNS_BY_TABLE = {
+    "accounts": "name",
+    "branches": "name",
+    "clients": "full_name",
+    "employees": "name",
+    "files": "name",
+    "institutions": "name",
+    "loan_products": "name",
+    "loans": "account_no",
+    "payments": "receipt_no",
+    "payroll_runs": "month",
+    "staff_users": "name",
+}
+
+# Rows with no name of their own take that of the row which this foreign key refers to.
+_PARENT_COLUMNS_BY_TABLE = {
+    "attendance": "employee_id",
+    "credit_withdrawals": "loan_id",
+    "payslips": "employee_id",
+    "waivers": "loan_id",
+}
+
+
+def fetch_record_names(session: Session, record_ids: Collection[UUID]) -> dict[UUID, str]:
+    """Return names by id in one query. `record_ids` must come from the caller's own audit log."""
+    tables = [*_NAME_COLUMNS_BY_TABLE, *_PARENT_COLUMNS_BY_TABLE]
+    statement = union_all(*(_select_names(table) for table in tables))
+    return {row.id: row.name for row in session.execute(statement, {"ids": list(record_ids)})}
+
+
+def _select_names(table_name: str) -> Select[UUID, str]:
+    table = named_table = Base.metadata.tables[table_name]
+    statement = select(table.c.id).where(table.c.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+    if parent_column := _PARENT_COLUMNS_BY_TABLE.get(table_name):
+        (foreign_key,) = table.c[parent_column].foreign_keys
+        named_table = foreign_key.column.table
+        statement = statement.join(named_table, foreign_key.column == foreign_key.parent)
+    name_column = named_table.c[_NAME_COLUMNS_BY_TABLE[named_table.name]]
+    return statement.add_columns(cast(name_column, Text).label("name"))
