@@ -3,18 +3,19 @@
 import hmac
 from functools import cache
 
-from passlib.context import CryptContext
+from passlib.context import CryptContext  # type: ignore[import-untyped]
 
 from mizania.core.settings import Settings
 
 
 def hash_password(settings: Settings, password: str) -> str:
-    return _get_password_context(settings.password_hash_rounds).hash(password)
+    return str(_get_password_context(settings.password_hash_rounds).hash(password))
 
 
 def verify_password(settings: Settings, password: str, password_hash: str | None) -> bool:
     """Take the same time when `password_hash` is None, so that timing reveals no account."""
-    return _get_password_context(settings.password_hash_rounds).verify(password, password_hash)
+    context = _get_password_context(settings.password_hash_rounds)
+    return bool(context.verify(password, password_hash))
 
 
 def compute_digest(settings: Settings, value: str) -> str:

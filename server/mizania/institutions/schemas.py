@@ -1,8 +1,10 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
+from mizania.core.clock import get_now
 from mizania.core.pagination import PageQuery
 from mizania.core.schemas import ApiModel, Name
 from mizania.institutions.countries import Country
@@ -14,6 +16,14 @@ class InstitutionSummary(ApiModel):
     currency: str
     timezone: str
     paybill: str | None
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def utc_offset_minutes(self) -> int:
+        """The current offset of `timezone`, for phones, which have no timezone database."""
+        offset = get_now().astimezone(ZoneInfo(self.timezone)).utcoffset()
+        assert offset is not None
+        return offset // timedelta(minutes=1)
 
 
 class InstitutionDetail(InstitutionSummary):

@@ -1,14 +1,17 @@
 import re
-from unittest.mock import Mock
 
 import pytest
 
+from dev.fake_mailer import create_dev_mailer
+from mizania.api import create_app
 from mizania.auth.rate_limits import (
     RESETS_PER_EMAIL,
     WRONG_CODES_PER_EMAIL,
     WRONG_PASSWORDS_PER_USER,
 )
+from mizania.integrations import Integrations
 from tests.support.accounts import (
+    create_phone,
     generate_email,
     get_current_user,
     give_password,
@@ -19,9 +22,14 @@ from tests.support.accounts import (
 NEW_PASSWORD = "a different passphrase"
 
 
-@pytest.fixture(autouse=True)
-def configure_mailer(app, monkeypatch):
-    monkeypatch.setattr(app.state, "mailer", Mock())
+@pytest.fixture(scope="module")
+def app_with_mailer(settings):
+    return create_app(settings, Integrations(mailer=create_dev_mailer(settings)))
+
+
+@pytest.fixture
+def phone(app_with_mailer):
+    return create_phone(app_with_mailer)
 
 
 def request_reset(phone, email):
@@ -119,7 +127,5 @@ def test_reset_lifts_the_limit_on_wrong_passwords(phone, email, code):
     assert sign_in(phone, email, NEW_PASSWORD).status_code == 200
 
 
-def test_server_without_smtp_says_that_it_cannot_send_the_code(app, phone, email, monkeypatch):
-    monkeypatch.setattr(app.state, "mailer", None)
-
-    assert request_reset(phone, email).json()["code"] == "mail_not_configured"
+def test_server_without_smtp_says_that_it_cannot_send_the_code(http, email):
+    assert request_reset(http, email).json()["code"] == "mail_not_configured"

@@ -41,3 +41,7 @@ def test_branch_cannot_take_the_name_of_another(lender):
     response = lender.admin.put(f"/branches/{branch.id}", json={"name": "Head Office"})
 
     assert response.json()["fieldErrors"] == {"name": "duplicate_name"}
+
+
+def test_current_user_has_the_offset_of_the_timezone(lender):
+    assert lender.officer.get("/auth/me").json()["institution"]["utcOffsetMinutes"] == 180
