@@ -1,5 +1,10 @@
+from datetime import timedelta
+from functools import partial
+
+from mizania.collections.daily_jobs import run_due_jobs
 from mizania.core.jobs import JobContext, PeriodicJob
 
 
 def list_jobs(context: JobContext) -> list[PeriodicJob]:
-    return []
+    run = partial(run_due_jobs, context.session_factory)
+    return [PeriodicJob("run_due_daily_jobs", timedelta(minutes=1), run)]

@@ -13,12 +13,8 @@ class SmsInvalidNumberError(ConflictError):
     code = "sms_invalid_number"
 
 
-class SmsNotFailedError(ConflictError):
-    code = "sms_not_failed"
-
-
-class SmsTooOldError(ConflictError):
-    code = "sms_too_old"
+class SmsNotResendableError(ConflictError):
+    code = "sms_not_resendable"
 
 
 class AutomaticTemplateError(ConflictError):

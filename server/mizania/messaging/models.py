@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -9,6 +9,9 @@ from mizania.audit.recording import NOT_AUDITED
 from mizania.clients.models import Client
 from mizania.core.clock import get_now
 from mizania.core.models import BranchRecord, InstitutionRecord, UserId
+
+# An older message states figures that have probably changed.
+MAX_RESEND_AGE = timedelta(days=3)
 
 
 class SmsEvent(StrEnum):
@@ -118,3 +121,7 @@ class SmsMessage(BranchRecord):
     @property
     def client_name(self) -> str:
         return self.client.full_name
+
+    @property
+    def can_resend(self) -> bool:
+        return self.status is SmsStatus.FAILED and get_now() - self.created_at <= MAX_RESEND_AGE

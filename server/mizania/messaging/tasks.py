@@ -1,6 +1,11 @@
+from datetime import timedelta
+from functools import partial
+
 from mizania.core.jobs import JobContext, PeriodicJob
 from mizania.messaging.gateway import SmsGateway
+from mizania.messaging.sending import process_outbox
 
 
 def list_jobs(context: JobContext, gateway: SmsGateway | None) -> list[PeriodicJob]:
-    return []
+    run = partial(process_outbox, context.session_factory, gateway)
+    return [PeriodicJob("send_sms", timedelta(seconds=5), run)]
