@@ -5,7 +5,7 @@ from datetime import date
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Bundle, Session
 
 from mizania.audit.recording import create_record
 from mizania.clients.models import Client, ClientStatus
@@ -103,7 +103,7 @@ def _load_audience(
     if draft.branch_id:
         get_branch(session, actor, draft.branch_id)
     statement = (
-        select(*RECIPIENT_COLUMNS, *FIGURE_COLUMNS)
+        select(Bundle("client", *RECIPIENT_COLUMNS), Bundle("loan", *FIGURE_COLUMNS))
         .outerjoin_from(
             Client, Loan, (Loan.client_id == Client.id) & _build_loan_filter(draft, actor.today)
         )
@@ -118,10 +118,9 @@ def _load_audience(
         statement = statement.where(Loan.id.is_(None))
     elif draft.audience is not SmsAudience.ALL_CLIENTS:
         statement = statement.where(Loan.id.is_not(None))
-    split = len(RECIPIENT_COLUMNS)
     return [
-        (Recipient(*row[:split]), LoanFigures(*row[split:]) if row.account_no else None)
-        for row in session.execute(statement)
+        (Recipient(*client), LoanFigures(*loan) if loan.account_no else None)
+        for client, loan in session.execute(statement)
     ]
 
 

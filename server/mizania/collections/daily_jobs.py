@@ -8,6 +8,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from mizania.audit.recording import create_record
@@ -114,6 +115,9 @@ def _process_batch(
     try:
         with session_factory.begin() as session:
             result_count = _DEFINITIONS[run.job].process_loans(session, actor, loan_ids)
+    except OperationalError:
+        # The database failed, not a loan. The run stops, and the scheduler starts it again.
+        raise
     except Exception:
         if len(loan_ids) == 1:
             logger.exception("Job %s failed for loan %s", run.job, loan_ids[0])

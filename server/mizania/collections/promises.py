@@ -28,7 +28,7 @@ def build_promise_status(today: date) -> ColumnElement[str | None]:
     """Return the status of a `FollowUp` row. Any payment keeps a promise that has no amount."""
     return case(
         (FollowUp.promise_date.is_(None), null()),
-        (_AMOUNT_PAID_IN_TIME >= func.coalesce(FollowUp.promise_amount, 0), PromiseStatus.KEPT),
+        (func.coalesce(FollowUp.promise_amount, 0) <= _AMOUNT_PAID_IN_TIME, PromiseStatus.KEPT),
         (FollowUp.promise_date < today, PromiseStatus.BROKEN),
         else_=PromiseStatus.DUE,
     )

@@ -88,12 +88,16 @@ def _schedule_reminders(
     if due_date >= today:
         figures = LoanFigures(loan.account_no, installment.unpaid, loan.balance, due_date)
         scheduled_on = due_date - timedelta(days=rule.days_before)
-        yield _Reminder(loan.id, SmsEvent.DUE_SOON, scheduled_on, LoanNotice(loan.client_id, figures))
+        yield _Reminder(
+            loan.id, SmsEvent.DUE_SOON, scheduled_on, LoanNotice(loan.client_id, figures)
+        )
     elif installment.status is InstallmentStatus.LATE:
         figures = LoanFigures(loan.account_no, loan.arrears, loan.balance, due_date)
         for day_count in rule.days_after:
             scheduled_on = due_date + timedelta(days=loan.grace_days + day_count)
-            yield _Reminder(loan.id, SmsEvent.MISSED, scheduled_on, LoanNotice(loan.client_id, figures))
+            yield _Reminder(
+                loan.id, SmsEvent.MISSED, scheduled_on, LoanNotice(loan.client_id, figures)
+            )
 
 
 def _claim_reminders(

@@ -13,6 +13,7 @@ from mizania.collections import (
     reminder_rules,
     worklists,
 )
+from mizania.collections.models import ReminderRule
 from mizania.collections.schemas.follow_ups import FollowUpInput, FollowUpQuery, FollowUpSummary
 from mizania.collections.schemas.jobs import LastJobRuns, ReminderRuleSettings
 from mizania.collections.schemas.sms import (
@@ -23,9 +24,10 @@ from mizania.collections.schemas.sms import (
 )
 from mizania.collections.schemas.worklists import WorklistLoan, WorklistQuery, WorklistTotals
 from mizania.core.actor import Actor
-from mizania.core.pagination import Page
+from mizania.core.pagination import Page, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.messaging.dependencies import BulkSmsSender, OptionalSmsGateway, SmsSender
+from mizania.messaging.models import SmsMessage
 from mizania.messaging.schemas import SmsBatchSummary, SmsMessageSummary, SmsPreview
 
 router = create_router("collections")
@@ -36,7 +38,7 @@ Collector = Annotated[Actor, require_permission(Permission.FOLLOW_UP_LOANS)]
 @router.get("/collections/loans", response_model=Page[WorklistLoan])
 def list_worklist_loans(
     session: DatabaseSession, actor: Collector, query: Annotated[WorklistQuery, Query()]
-) -> object:
+) -> ResultPage[WorklistLoan]:
     return worklists.list_worklist(session, actor, query=query)
 
 
@@ -52,36 +54,36 @@ def get_worklist_totals(
 @router.get("/follow-ups", response_model=Page[FollowUpSummary])
 def list_follow_ups(
     session: DatabaseSession, actor: Collector, query: Annotated[FollowUpQuery, Query()]
-) -> object:
+) -> ResultPage[FollowUpSummary]:
     return follow_ups.list_follow_ups(session, actor, query=query)
 
 
 @router.post("/follow-ups", status_code=201)
 def create_follow_up(
-    session: DatabaseSession, actor: Collector, values: FollowUpInput
+    session: DatabaseSession, actor: Collector, body: FollowUpInput
 ) -> FollowUpSummary:
-    return follow_ups.create_follow_up(session, actor, values=values)
+    return follow_ups.create_follow_up(session, actor, values=body)
 
 
 @router.post("/sms/messages/preview")
 def preview_client_sms(
-    session: DatabaseSession, actor: SmsSender, values: ClientSmsInput
+    session: DatabaseSession, actor: SmsSender, body: ClientSmsInput
 ) -> SmsPreview:
-    return client_sms.preview_client_sms(session, actor, values=values)
+    return client_sms.preview_client_sms(session, actor, values=body)
 
 
 @router.post("/sms/messages", response_model=SmsMessageSummary, status_code=201)
 def send_client_sms(
-    session: DatabaseSession, actor: SmsSender, gateway: OptionalSmsGateway, values: ClientSmsInput
-) -> object:
-    return client_sms.queue_client_sms(session, actor, gateway, values=values)
+    session: DatabaseSession, actor: SmsSender, gateway: OptionalSmsGateway, body: ClientSmsInput
+) -> SmsMessage:
+    return client_sms.queue_client_sms(session, actor, gateway, values=body)
 
 
 @router.post("/sms/batches/preview")
 def preview_bulk_sms(
-    session: DatabaseSession, actor: BulkSmsSender, draft: BulkSmsDraft
+    session: DatabaseSession, actor: BulkSmsSender, body: BulkSmsDraft
 ) -> BulkSmsPreview:
-    return bulk_sms.preview_bulk_sms(session, actor, draft=draft)
+    return bulk_sms.preview_bulk_sms(session, actor, draft=body)
 
 
 @router.post("/sms/batches", status_code=201)
@@ -89,22 +91,22 @@ def send_bulk_sms(
     session: DatabaseSession,
     actor: BulkSmsSender,
     gateway: OptionalSmsGateway,
-    values: BulkSmsInput,
+    body: BulkSmsInput,
 ) -> SmsBatchSummary:
-    return bulk_sms.queue_bulk_sms(session, actor, gateway, values=values)
+    return bulk_sms.queue_bulk_sms(session, actor, gateway, values=body)
 
 
 @router.get("/settings/reminders", response_model=ReminderRuleSettings)
-def get_reminder_rule(session: DatabaseSession, actor: Administrator) -> object:
+def get_reminder_rule(session: DatabaseSession, actor: Administrator) -> ReminderRule:
     return reminder_rules.get_reminder_rule(session, actor)
 
 
 @router.put("/settings/reminders", response_model=ReminderRuleSettings)
 def update_reminder_rule(
-    session: DatabaseSession, actor: Administrator, values: ReminderRuleSettings
-) -> object:
+    session: DatabaseSession, actor: Administrator, body: ReminderRuleSettings
+) -> ReminderRule:
     return reminder_rules.update_reminder_rule(
-        session, actor, days_before=values.days_before, days_after=values.days_after
+        session, actor, days_before=body.days_before, days_after=body.days_after
     )
 
 

@@ -6,12 +6,20 @@ from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, func, or_, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    exists,
+    func,
+    or_,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session, aliased, joinedload
 
-from mizania.clients.models import Client
-from mizania.clients.search import build_client_search_filter
 from mizania.collections.follow_ups import load_follow_up_summaries
 from mizania.collections.loan_filters import (
     IS_OVERDUE,
@@ -33,9 +41,9 @@ from mizania.collections.schemas.worklists import (
 )
 from mizania.core.actor import Actor
 from mizania.core.pagination import ResultPage, fetch_page
-from mizania.core.references import normalize_reference
 from mizania.core.scope import build_scope_filter, select_in_scope
 from mizania.loans.models import Loan
+from mizania.loans.summaries import build_loan_search_filter
 
 # How long a kept or broken promise stays on its list.
 PROMISE_HISTORY = timedelta(days=30)
@@ -52,16 +60,7 @@ def list_worklist(
 ) -> ResultPage[WorklistLoan]:
     statement = select_in_scope(actor, Loan, branch_id=query.branch_id)
     if query.search:
-        statement = statement.where(
-            or_(
-                Loan.account_key == normalize_reference(query.search),
-                Loan.client_id.in_(
-                    select(Client.id).where(
-                        build_scope_filter(actor, Client), build_client_search_filter(query.search)
-                    )
-                ),
-            )
-        )
+        statement = statement.where(build_loan_search_filter(actor, query.search))
     page = _fetch_loans(session, actor, statement.options(joinedload(Loan.client)), query)
     follow_ups = _load_latest_follow_ups(
         session, actor, page.items, promises_only=query.worklist in _PROMISE_STATUSES

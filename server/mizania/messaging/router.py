@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Annotated
 from uuid import UUID
 
@@ -7,11 +7,12 @@ from pydantic import JsonValue, TypeAdapter, ValidationError
 
 from mizania.auth.dependencies import Administrator
 from mizania.core.errors import InvalidInputError
-from mizania.core.pagination import Page, PageQuery
+from mizania.core.pagination import Page, PageQuery, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.messaging import delivery, send_log, templates
 from mizania.messaging.dependencies import BulkSmsSender, OptionalSmsGateway, SmsSender
 from mizania.messaging.gateway import SmsGateway
+from mizania.messaging.models import SmsMessage, SmsTemplate
 from mizania.messaging.schemas import (
     CustomSmsTemplateInput,
     SmsBatchSummary,
@@ -50,14 +51,14 @@ def update_sms_settings(
 
 
 @router.get("/sms/templates", response_model=list[SmsTemplateSummary])
-def list_sms_templates(session: DatabaseSession, actor: SmsSender) -> object:
+def list_sms_templates(session: DatabaseSession, actor: SmsSender) -> Sequence[SmsTemplate]:
     return templates.list_templates(session, actor)
 
 
 @router.post("/sms/templates", response_model=SmsTemplateSummary, status_code=201)
 def create_sms_template(
     session: DatabaseSession, actor: Administrator, values: CustomSmsTemplateInput
-) -> object:
+) -> SmsTemplate:
     return templates.create_custom_template(session, actor, name=values.name, body=values.body)
 
 
@@ -71,7 +72,7 @@ def preview_sms_template(
 @router.put("/sms/templates/{template_id}", response_model=SmsTemplateSummary)
 def update_sms_template(
     session: DatabaseSession, actor: Administrator, template_id: UUID, values: SmsTemplateInput
-) -> object:
+) -> SmsTemplate:
     return templates.update_template(
         session, actor, template_id=template_id, name=values.name, body=values.body
     )
@@ -85,21 +86,21 @@ def delete_sms_template(session: DatabaseSession, actor: Administrator, template
 @router.get("/sms/messages", response_model=Page[SmsMessageSummary])
 def list_sms_messages(
     session: DatabaseSession, actor: SmsSender, query: Annotated[SmsMessageQuery, Query()]
-) -> object:
+) -> ResultPage[SmsMessage]:
     return send_log.list_messages(session, actor, query=query)
 
 
 @router.post("/sms/messages/{message_id}/resend", response_model=SmsMessageSummary)
 def resend_sms_message(
     session: DatabaseSession, actor: SmsSender, gateway: OptionalSmsGateway, message_id: UUID
-) -> object:
+) -> SmsMessage:
     return send_log.resend_message(session, actor, gateway, message_id=message_id)
 
 
 @router.get("/sms/batches", response_model=Page[SmsBatchSummary])
 def list_sms_batches(
     session: DatabaseSession, actor: BulkSmsSender, query: Annotated[PageQuery, Query()]
-) -> object:
+) -> ResultPage[SmsBatchSummary]:
     return send_log.list_batches(session, actor, query=query)
 
 

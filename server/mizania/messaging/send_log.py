@@ -35,7 +35,9 @@ def list_messages(
     return fetch_page(session, statement, query, order_by=[SmsMessage.id], descending=True)
 
 
-def resend_message(session: Session, actor: Actor, gateway: SmsGateway | None, *, message_id: UUID) -> SmsMessage:
+def resend_message(
+    session: Session, actor: Actor, gateway: SmsGateway | None, *, message_id: UUID
+) -> SmsMessage:
     """Queue a failed message again, with three new attempts, to the client's current number."""
     message = lock_in_scope(session, actor, SmsMessage, message_id)
     check_gateway_is_configured(gateway)
