@@ -1,5 +1,6 @@
 """The one function that computes a loan's figures, from its history and a date alone."""
 
+from collections.abc import Callable
 from datetime import date, timedelta
 from decimal import Decimal
 
@@ -19,8 +20,16 @@ from mizania.loans.position import InstallmentPosition, LoanPosition, Split
 _ORDER_WITHIN_DAY = {WaiverEvent: 0, PaymentEvent: 1, CreditWithdrawalEvent: 2, WriteOffEvent: 3}
 
 
-def replay_loan(history: LoanHistory, as_of: date) -> LoanPosition:
-    """Return the position at the end of `as_of`. Events dated later are ignored."""
+def replay_loan(
+    history: LoanHistory,
+    as_of: date,
+    *,
+    on_event: Callable[[LoanEvent, LoanPosition], None] | None = None,
+) -> LoanPosition:
+    """Return the position at the end of `as_of`. Events dated later are ignored.
+
+    `on_event` receives each event and the position just after it, which later events mutate.
+    """
     position = _create_initial_position(history)
     if history.opening_balance:
         _apply_opening_balance(position, history.opening_balance)
@@ -36,6 +45,8 @@ def replay_loan(history: LoanHistory, as_of: date) -> LoanPosition:
                 position.splits_by_event_id[event.id] = _withdraw_credit(position, event.amount)
             case WriteOffEvent():
                 _apply_write_off(position)
+        if on_event:
+            on_event(event, position)
     _accrue_penalties(position, history.penalty_terms, as_of)
     return position
 
