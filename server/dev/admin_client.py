@@ -1,19 +1,16 @@
 """An HTTP client for the running development server, signed in as the demo administrator."""
 
-import json
-from pathlib import Path
-
 import httpx2
 
+from dev.logins import load_demo_logins
 from dev.settings import API_PORT
-
-_TEST_LOGINS_PATH = Path(__file__).parents[2] / "dev" / "test-logins.json"
+from mizania.core.actor import Role
 
 
 def create_admin_client() -> httpx2.Client:
-    logins = json.loads(_TEST_LOGINS_PATH.read_text())
+    logins = load_demo_logins()
     client = httpx2.Client(base_url=f"http://localhost:{API_PORT}")
-    credentials = {"email": logins["emails"]["admin"], "password": logins["password"]}
+    credentials = {"email": logins.emails[Role.ADMIN], "password": logins.password}
     try:
         response = client.post("/auth/login", json=credentials).raise_for_status()
     except httpx2.HTTPError as error:

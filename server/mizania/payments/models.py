@@ -1,6 +1,6 @@
 """Indexes that the inbox adds to the tables of `loans` and `clients`."""
 
-from sqlalchemy import Index, Integer, Text, func, literal
+from sqlalchemy import Index, Integer, Text, func, literal, literal_column
 
 from mizania.clients.models import Client
 from mizania.loans.models import MatchState, Payment
@@ -8,14 +8,13 @@ from mizania.loans.models import MatchState, Payment
 PHONE_SUFFIX_LENGTH = 3
 
 # `literal_execute` writes a constant into the SQL, because an index cannot match a parameter.
-_SPACE = literal(" ", Text, literal_execute=True)
 _FIRST_DIGIT_POSITION = literal(2, Integer, literal_execute=True)
 _ESCAPE_FORMAT = literal("escape", Text, literal_execute=True)
 _SUFFIX_LENGTH = literal(PHONE_SUFFIX_LENGTH, Integer, literal_execute=True)
 
-PAYMENT_SEARCH_TEXT = func.fold_text(
-    Payment.receipt_no + _SPACE + Payment.payer_name + _SPACE + Payment.account_ref
-)
+# Parenthesized as PostgreSQL reports it, so that Alembic sees no difference.
+_SEARCH_TEXT_SQL = "fold_text((((receipt_no || ' ') || payer_name) || ' ') || account_ref)"
+PAYMENT_SEARCH_TEXT = literal_column(_SEARCH_TEXT_SQL, Text)
 
 # M-PESA sends a payer's number as the SHA-256 of its digits, or masks all but its ends.
 CLIENT_PHONE_DIGEST = func.sha256(
@@ -23,11 +22,13 @@ CLIENT_PHONE_DIGEST = func.sha256(
 )
 CLIENT_PHONE_SUFFIX = func.right(Client.phone, _SUFFIX_LENGTH)
 
-Index(
-    "ix_payments_search_text",
-    PAYMENT_SEARCH_TEXT.label("search_text"),
-    postgresql_using="gin",
-    postgresql_ops={"search_text": "gin_trgm_ops"},
+Payment.metadata.tables["payments"].append_constraint(
+    Index(
+        "ix_payments_search_text",
+        PAYMENT_SEARCH_TEXT.label("search_text"),
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
 )
 Index(
     "ix_payments_not_matched",
