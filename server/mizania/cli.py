@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import typer
+from sqlalchemy import Engine, select
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
@@ -13,6 +14,9 @@ from mizania.core.database import create_database_engine
 from mizania.core.errors import DomainError
 from mizania.core.migrations import upgrade_database
 from mizania.core.settings import Settings, load_settings
+from mizania.finance.book_check import check_books
+from mizania.institutions.lookup import create_system_actor
+from mizania.institutions.models import Institution
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -34,16 +38,35 @@ def migrate_database() -> None:
 def reset_password(email: str) -> None:
     """Give the user with EMAIL a new random password, print it, and end their sign-ins."""
     settings = load_settings(Settings)
-    with _begin_transaction(settings) as session:
+    engine = create_database_engine(settings.database_url)
+    with _exit_on_expected_error(), Session(engine) as session, session.begin():
         password = replace_password_as_operator(session, settings, email=email.lower())
     typer.echo(f"New password for {email}: {password}")
 
 
-@contextmanager
-def _begin_transaction(settings: Settings) -> Iterator[Session]:
-    engine = create_database_engine(settings.database_url)
-    with _exit_on_expected_error(), Session(engine) as session, session.begin():
-        yield session
+@app.command("verify-ledger")
+def verify_ledger() -> None:
+    """Check the books of every institution. Exit with status 1 if any record differs."""
+    engine = create_database_engine(load_settings(Settings).database_url)
+    with _exit_on_expected_error():
+        with Session(engine) as session:
+            institutions = session.scalars(select(Institution).order_by(Institution.id)).all()
+        results = [_verify_institution(engine, institution) for institution in institutions]
+    if not all(results):
+        raise typer.Exit(1)
+
+
+def _verify_institution(engine: Engine, institution: Institution) -> bool:
+    report = check_books(engine, create_system_actor(institution))
+    outcome = "passed" if report.passed else "FAILED"
+    typer.echo(f"{institution.name}: {outcome} (loans checked: {report.loan_count})")
+    for check in report.checks:
+        if check.difference_count:
+            typer.echo(f"  {check.kind} (differences: {check.difference_count})")
+        for difference in check.differences:
+            amounts = f"expected {difference.expected:.2f}, found {difference.actual:.2f}"
+            typer.echo(f"    {difference.label}: {', '.join([amounts, *difference.fields])}")
+    return report.passed
 
 
 @contextmanager

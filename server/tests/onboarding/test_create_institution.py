@@ -1,14 +1,13 @@
 from concurrent.futures import ThreadPoolExecutor
-from uuid import uuid4
 
 import pytest
-from fastapi.testclient import TestClient
 
-from dev.databases import create_database_if_absent, drop_database, replace_database_name
-from mizania.api import create_app
-from mizania.core.migrations import upgrade_database
-from mizania.integrations import Integrations
-from tests.support.accounts import build_authorization, build_institution_body, create_phone
+from tests.support.accounts import (
+    build_authorization,
+    build_institution_body,
+    create_phone,
+    start_empty_server,
+)
 
 
 @pytest.fixture
@@ -18,16 +17,8 @@ def phone(app):
 
 @pytest.fixture
 def new_server(settings):
-    """A client of a server with SIGNUP_MODE=first_only and an empty database."""
-    url = replace_database_name(settings.database_url, f"mizania_test_{uuid4().hex[:12]}")
-    create_database_if_absent(url)
-    try:
-        upgrade_database(url)
-        overrides = {"database_url": url, "signup_mode": "first_only"}
-        with TestClient(create_app(settings.model_copy(update=overrides), Integrations())) as http:
-            yield http
-    finally:
-        drop_database(url)
+    with start_empty_server(settings, signup_mode="first_only") as http:
+        yield http
 
 
 def create_institution(http, body=None, *, key=None):

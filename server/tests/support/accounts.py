@@ -1,10 +1,15 @@
+from contextlib import contextmanager
 from uuid import uuid4
 
 from fastapi.testclient import TestClient
 from sqlalchemy import select
 
+from dev.databases import create_database_if_absent, drop_database, replace_database_name
+from mizania.api import create_app
 from mizania.auth.hashing import hash_password
 from mizania.auth.models import StaffUser
+from mizania.core.migrations import upgrade_database
+from mizania.integrations import Integrations
 from mizania.mail.models import OutboxEmail
 
 PASSWORD = "correct horse battery"
@@ -65,3 +70,17 @@ def list_queued_emails(lender):
     statement = select(OutboxEmail).filter_by(institution_id=lender.institution.id)
     with lender.begin() as session:
         return session.scalars(statement.order_by(OutboxEmail.id)).all()
+
+
+@contextmanager
+def start_empty_server(settings, **overrides):
+    """Yield an HTTP client of a server whose database holds no other test's institution."""
+    url = replace_database_name(settings.database_url, f"mizania_test_{uuid4().hex[:12]}")
+    create_database_if_absent(url)
+    try:
+        upgrade_database(url)
+        server_settings = settings.model_copy(update={"database_url": url, **overrides})
+        with TestClient(create_app(server_settings, Integrations())) as http:
+            yield http
+    finally:
+        drop_database(url)
