@@ -1,6 +1,6 @@
 """Running costs, other income, funding and closed months."""
 
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from typing import NamedTuple
 

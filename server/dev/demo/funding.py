@@ -12,7 +12,7 @@ from sqlalchemy import func, select
 from dev.demo.context import DemoContext
 from mizania.core.actor import Role
 from mizania.core.clock import get_now, get_start_of_day
-from mizania.core.money import ZERO, sum_amounts
+from mizania.core.money import sum_amounts
 from mizania.finance.cash import record_transfer
 from mizania.finance.investors import create_investor, record_transaction
 from mizania.finance.models import InvestorTransactionKind

@@ -18,7 +18,7 @@ def seed_demo_data(session: Session, settings: Settings) -> None:
     seed_lending(demo)
     seed_payments(demo)
     seed_collections(demo)
-    seed_finance(demo)
     seed_hr(demo)
+    seed_finance(demo)
     seed_documents(demo)
     seed_support(demo)

@@ -29,6 +29,7 @@ class RandomOperations:
         self.investor = finance.create_investor(lender)
         for branch in self.branches:
             hr.create_employee(lender, branchId=str(branch.id), deductions="1500")
+        finance.record_manual_entry(lender, date="2026-01-02")
         self.loans = []
         self.voidable_paths = []
         self.accepted_counts = Counter()
