@@ -2,8 +2,9 @@
 
 from dataclasses import dataclass, field
 from datetime import date
+from typing import Any
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Bundle, Session
 
@@ -102,7 +103,7 @@ def _load_audience(
     """Return each client of the group once, with the figures of one matching loan."""
     if draft.branch_id:
         get_branch(session, actor, draft.branch_id)
-    statement = (
+    statement: Select[Any, Any] = (
         select(Bundle("client", *RECIPIENT_COLUMNS), Bundle("loan", *FIGURE_COLUMNS))
         .outerjoin_from(
             Client, Loan, (Loan.client_id == Client.id) & _build_loan_filter(draft, actor.today)

@@ -9,6 +9,7 @@ import jmespath
 from pydantic import AfterValidator, Field, HttpUrl, JsonValue, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from mizania.core.settings import load_settings
 from mizania.messaging.gateway import (
     DeliveryReport,
     GatewayUnavailableError,
@@ -118,7 +119,7 @@ class HttpSmsGateway:
 
 
 def create_http_sms_gateway() -> SmsGateway | None:
-    settings = HttpGatewaySettings()
+    settings = load_settings(HttpGatewaySettings)
     return HttpSmsGateway(settings) if settings.url else None
 
 

@@ -22,7 +22,9 @@ PHONE = "+254700000123"
 ENVIRONMENT = {
     "SMS_HEADERS": '{"apiKey": "test-key"}',
     "SMS_FIELDS": '{"username": "sandbox", "to": "{phone}", "message": "{body}", "bulkSMSMode": 1}',
-    "SMS_ACCEPTED_EXPRESSION": "contains(`[100, 101, 102]`, SMSMessageData.Recipients[0].statusCode)",
+    "SMS_ACCEPTED_EXPRESSION": (
+        "contains(`[100, 101, 102]`, SMSMessageData.Recipients[0].statusCode)"
+    ),
     "SMS_RETRYABLE_EXPRESSION": "contains(`[500, 501]`, SMSMessageData.Recipients[0].statusCode)",
     "SMS_MESSAGE_ID_EXPRESSION": "SMSMessageData.Recipients[0].messageId",
     "SMS_ERROR_EXPRESSION": "SMSMessageData.Recipients[0].status || SMSMessageData.Message",
