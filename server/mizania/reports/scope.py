@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from mizania.core.actor import Actor
 from mizania.core.errors import ReversedDateRangeError
 from mizania.core.schemas import ApiModel, DateInput
-from mizania.institutions.lookup import get_branch
+from mizania.institutions.lookup import get_branch, get_institution
 
 
 class ReportQuery(ApiModel):
@@ -27,6 +27,8 @@ class ReportScope:
     end: date
     branch_id: UUID | None
     branch_name: str | None
+    # Whether every month up to `end` is closed, so that no entry can be added to the period.
+    is_closed: bool
 
 
 def resolve_scope(session: Session, actor: Actor, query: ReportQuery) -> ReportScope:
@@ -36,4 +38,6 @@ def resolve_scope(session: Session, actor: Actor, query: ReportQuery) -> ReportS
         raise ReversedDateRangeError(f"to {end} is before from {start}")
     branch_id = query.branch_id or actor.branch_id
     branch_name = get_branch(session, actor, branch_id).name if branch_id else None
-    return ReportScope(start, end, branch_id, branch_name)
+    closed_through = get_institution(session, actor).closed_through
+    is_closed = closed_through is not None and end <= closed_through
+    return ReportScope(start, end, branch_id, branch_name, is_closed)

@@ -183,11 +183,11 @@ def _sum_accounts(
 
 
 def _get_previous_period_start(scope: ReportScope) -> date:
-    """Whole months compare with as many whole months; other periods with as many days."""
-    day_after_end = scope.end + timedelta(days=1)
-    if scope.start.day == day_after_end.day == 1:
-        return scope.start - relativedelta(day_after_end, scope.start)
-    return scope.start - (day_after_end - scope.start)
+    """A period that starts on the 1st compares with as many months; another, with as many days."""
+    if scope.start.day == 1:
+        month_count = (scope.end.year - scope.start.year) * 12 + scope.end.month - scope.start.month
+        return scope.start - relativedelta(months=month_count + 1)
+    return scope.start - (scope.end - scope.start) - timedelta(days=1)
 
 
 def _build_line(account: ReportAccount, amount: Decimal, previous_amount: Decimal) -> StatementLine:

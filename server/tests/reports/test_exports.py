@@ -9,6 +9,7 @@ from mizania.core.scope import select_in_scope
 from mizania.mail.models import OutboxEmail
 from mizania.reports import delivery
 from mizania.reports.schemas import ReportName
+from tests.support.finance import close_month, record_expense
 from tests.support.reports import build_example_books, extract_pdf_text, parse_csv
 
 EMAIL_BODY = {"format": "pdf", "recipient": "auditor@example.com"}
@@ -127,3 +128,13 @@ def test_recipient_with_a_line_break_is_a_field_error(lender):
     response = lender.accountant.post("/reports/trial-balance/email", json=body)
 
     assert list(response.json()["fieldErrors"]) == ["recipient"]
+
+
+def test_statement_says_when_its_period_is_closed(lender, clock):
+    record_expense(lender)
+    clock.move_to("2026-03-05")
+    close_month(lender, "2026-02")
+
+    response = lender.accountant.get("/reports/trial-balance/export?to=2026-02-28&format=pdf")
+
+    assert "Closed" in extract_pdf_text(response.content)

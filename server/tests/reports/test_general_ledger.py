@@ -2,7 +2,8 @@ import pytest
 
 from mizania.ledger.chart import get_account_id
 from mizania.ledger.models import AccountKey
-from tests.support.reports import build_example_books, get_report, parse_csv, pay_rent
+from tests.support.finance import record_expense
+from tests.support.reports import build_example_books, get_report, parse_csv
 
 
 @pytest.fixture
@@ -21,7 +22,7 @@ def export_rows(lender, **params):
 def test_account_moves_from_its_opening_to_its_closing_balance(lender, clock, bank_id):
     build_example_books(lender)
     clock.move_to("2026-03-01")
-    pay_rent(lender, "500")
+    record_expense(lender, amount="500")
 
     [bank] = get_report(lender, "general-ledger", accountId=bank_id)["accounts"]
 

@@ -1,4 +1,5 @@
-from tests.support.reports import extract_pdf_text, import_loan, send_post
+from tests.support.loans import post_loan_action, post_reversal
+from tests.support.reports import extract_pdf_text, import_loan
 
 
 def get_statement(lender, loan):
@@ -28,7 +29,7 @@ def test_running_balance_includes_penalties_up_to_each_payment(lender, clock):
 def test_waiver_reduces_the_balance(lender, clock):
     loan = lender.create_active_loan()
     clock.move_to("2026-03-20")
-    send_post(lender.manager, f"/loans/{loan.id}/waive-penalty", amount="300", note="Illness")
+    post_loan_action(lender.manager, loan, "waive-penalty", amount="300", note="Illness")
 
     assert list_lines(lender, loan)[-1] == ("2026-03-20", "waiver", "-300.00", "15664.00")
 
@@ -36,7 +37,7 @@ def test_waiver_reduces_the_balance(lender, clock):
 def test_refund_reduces_the_credit(lender):
     loan = lender.create_active_loan()
     lender.pay(loan, 16_000)
-    send_post(lender.manager, f"/loans/{loan.id}/refund-credit", amount="150", method="cash")
+    post_loan_action(lender.manager, loan, "refund-credit", amount="150", method="cash")
 
     assert list_lines(lender, loan)[-1] == ("2026-02-10", "credit_withdrawal", "150.00", "-250.00")
 
@@ -44,7 +45,7 @@ def test_refund_reduces_the_credit(lender):
 def test_reversed_payment_is_left_out(lender):
     loan = lender.create_active_loan()
     payment = lender.pay(loan, 2000)
-    send_post(lender.accountant, f"/payments/{payment.id}/reverse", reason="Wrong client")
+    post_reversal(lender, payment)
 
     assert [kind for _, kind, _, _ in list_lines(lender, loan)] == ["principal", "interest"]
 
@@ -52,7 +53,7 @@ def test_reversed_payment_is_left_out(lender):
 def test_lines_of_a_written_off_loan_end_at_its_balance(lender, clock):
     loan = lender.create_active_loan()
     clock.move_to("2026-03-20")
-    send_post(lender.manager, f"/loans/{loan.id}/write-off", note="Left the county")
+    post_loan_action(lender.manager, loan, "write-off", note="Left the county")
     clock.move_to("2026-05-01")
     lender.pay(loan, 1000)
 

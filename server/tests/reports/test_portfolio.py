@@ -7,7 +7,8 @@ from hypothesis import strategies as st
 
 from mizania.ledger.models import AccountKey
 from tests.support.lender import Lender
-from tests.support.reports import get_report, import_loan, send_post
+from tests.support.loans import post_loan_action
+from tests.support.reports import get_report, import_loan
 
 
 def map_occupied_buckets(lender, **params):
@@ -76,7 +77,7 @@ def test_fully_paid_installment_is_not_late(lender, clock):
 def test_written_off_loan_leaves_the_portfolio_on_that_day(lender, clock):
     loan = lender.create_active_loan()
     clock.move_to("2026-07-01")
-    send_post(lender.manager, f"/loans/{loan.id}/write-off", note="Left the county")
+    post_loan_action(lender.manager, loan, "write-off", note="Left the county")
 
     assert map_occupied_buckets(lender, end="2026-06-30") == {"over_90_days": "12000.00"}
     assert map_occupied_buckets(lender, end="2026-07-01") == {}

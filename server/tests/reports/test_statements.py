@@ -1,6 +1,8 @@
 import pytest
 
-from tests.support.reports import build_example_books, get_report, map_lines, pay_rent, send_post
+from tests.support.finance import close_month, record_expense
+from tests.support.loans import post_reversal
+from tests.support.reports import build_example_books, get_report, map_lines
 
 FEBRUARY = {"start": "2026-02-01", "end": "2026-02-28"}
 
@@ -41,7 +43,7 @@ def test_income_statement_of_the_example_books(lender):
 
 
 def test_expense_appears_under_its_category(lender):
-    pay_rent(lender, "3000")
+    record_expense(lender, amount="3000")
 
     report = get_report(lender, "income-and-expenditure", **FEBRUARY)
 
@@ -49,9 +51,9 @@ def test_expense_appears_under_its_category(lender):
 
 
 def test_income_statement_compares_a_month_with_the_whole_month_before(lender, clock):
-    pay_rent(lender, "3000")
+    record_expense(lender, amount="3000")
     clock.move_to("2026-03-05")
-    pay_rent(lender, "500")
+    record_expense(lender, amount="500")
 
     report = get_report(lender, "income-and-expenditure", start="2026-03-01", end="2026-03-31")
 
@@ -66,7 +68,7 @@ def test_income_statement_compares_a_week_with_the_week_before(lender):
 
 
 def test_period_includes_both_of_its_dates(lender):
-    pay_rent(lender, "3000")
+    record_expense(lender, amount="3000")
 
     report = get_report(lender, "income-and-expenditure", start="2026-02-10", end="2026-02-10")
 
@@ -74,7 +76,7 @@ def test_period_includes_both_of_its_dates(lender):
 
 
 def test_trial_balance_includes_entries_before_the_period(lender):
-    pay_rent(lender, "3000")
+    record_expense(lender, amount="3000")
 
     report = get_report(lender, "trial-balance", start="2026-03-01", end="2026-03-31")
 
@@ -82,7 +84,7 @@ def test_trial_balance_includes_entries_before_the_period(lender):
 
 
 def test_trial_balance_excludes_entries_after_the_period(lender):
-    pay_rent(lender, "3000")
+    record_expense(lender, amount="3000")
 
     report = get_report(lender, "trial-balance", end="2026-02-09")
 
@@ -92,7 +94,7 @@ def test_trial_balance_excludes_entries_after_the_period(lender):
 def test_balance_sheet_compares_with_the_day_before_the_period(lender, clock):
     build_example_books(lender)
     clock.move_to("2026-03-01")
-    pay_rent(lender, "500")
+    record_expense(lender, amount="500")
 
     report = get_report(lender, "balance-sheet")
 
@@ -102,8 +104,8 @@ def test_balance_sheet_compares_with_the_day_before_the_period(lender, clock):
 
 def test_branch_filter_excludes_other_branches(lender):
     thika = lender.create_branch("Thika")
-    pay_rent(lender, "3000")
-    pay_rent(lender, "700", branch=thika)
+    record_expense(lender, amount="3000")
+    record_expense(lender, amount="700", branchId=str(thika.id))
 
     report = get_report(lender, "trial-balance", branchId=thika.id)
 
@@ -133,10 +135,10 @@ def test_empty_period_lists_the_main_accounts_at_zero(lender):
 def test_later_reversal_leaves_a_closed_month_unchanged(lender, clock, name):
     payment = build_example_books(lender)
     clock.move_to("2026-03-05")
-    send_post(lender.accountant, "/books/months/2026-02/close")
+    close_month(lender, "2026-02")
     expected = get_report(lender, name, **FEBRUARY)
 
-    send_post(lender.accountant, f"/payments/{payment.id}/reverse", reason="Wrong client")
+    post_reversal(lender, payment)
 
     assert get_report(lender, name, **FEBRUARY) == expected
 

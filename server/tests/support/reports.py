@@ -6,16 +6,11 @@ from io import BytesIO, StringIO
 
 from pypdf import PdfReader
 
-from mizania.ledger.models import CashAccount
 from mizania.ledger.periods import get_open_period
 from mizania.loans.models import Loan
 from mizania.loans.recompute import recompute_loans
-
-
-def send_post(user, path, **body):
-    response = user.post(path, json=body)
-    assert response.is_success, response.text
-    return response.json()
+from tests.support.finance import create_investor, record_expense, record_investor_transaction
+from tests.support.paybill import ingest_receipt
 
 
 def get_report(lender, name, *, start=None, end=None, **params):
@@ -37,35 +32,12 @@ def extract_pdf_text(content):
     return "\n".join(page.extract_text() for page in PdfReader(BytesIO(content)).pages)
 
 
-def pay_rent(lender, amount, *, payee="Landlord", branch=None):
-    categories = lender.accountant.get("/expense-categories").json()["items"]
-    return send_post(
-        lender.accountant,
-        "/expenses",
-        categoryId=next(item["id"] for item in categories if item["name"] == "Rent"),
-        branchId=str((branch or lender.branch).id),
-        amount=amount,
-        date=str(lender.system_actor.today),
-        payee=payee,
-        paidFrom="bank",
-    )
-
-
 def build_example_books(lender):
     """Contribute 100,000, disburse Loan X with a 3% fee, receive 5,200 and pay 3,000 rent."""
-    investor = send_post(lender.accountant, "/investors", name="Amina", phone="0712345678")
-    send_post(
-        lender.accountant,
-        f"/investors/{investor['id']}/transactions",
-        kind="contribution",
-        account="bank",
-        branchId=str(lender.branch.id),
-        amount="100000",
-        date=str(lender.system_actor.today),
-    )
+    record_investor_transaction(lender, create_investor(lender))
     loan = lender.create_active_loan(product=lender.create_product(fee_pct=Decimal(3)))
-    payment = lender.pay(loan, 5200, source=CashAccount.MPESA)
-    pay_rent(lender, "3000")
+    payment = ingest_receipt(lender, loan.account_no, 5200)
+    record_expense(lender)
     return payment
 
 

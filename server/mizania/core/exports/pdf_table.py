@@ -30,26 +30,57 @@ _HEADER_STYLE = ParagraphStyle("header", BOLD_STYLE, textColor=white)
 
 
 def build_pdf_table(columns: Sequence[Column], rows: Sequence[Row], width: float) -> LongTable:
-    printed_columns = [column for column in columns if column.is_printed]
-    total_width = sum(column.width for column in printed_columns)
-    widths = [width * column.width / total_width for column in printed_columns]
+    is_printed = [column.is_printed for column in columns]
+    columns = list(compress(columns, is_printed))
+    rows = [Row(list(compress(row.cells, is_printed)), row.style) for row in rows]
+    widths = _compute_column_widths(columns, rows, width)
 
     def build_cells(cells: Sequence[Cell], style: ParagraphStyle) -> list[str | Paragraph]:
-        printed_cells = compress(cells, (column.is_printed for column in columns))
         return [
             _build_cell(cell, column, column_width, style)
-            for cell, column, column_width in zip(
-                printed_cells, printed_columns, widths, strict=True
-            )
+            for cell, column, column_width in zip(cells, columns, widths, strict=True)
         ]
 
     content = [build_cells([column.title for column in columns], _HEADER_STYLE)]
-    commands = _list_table_commands(printed_columns)
+    commands = _list_table_commands(columns)
     for index, row in enumerate(rows, start=1):
         is_body = row.style is RowStyle.BODY
         content.append(build_cells(row.cells, BODY_STYLE if is_body else BOLD_STYLE))
         commands += _list_row_commands(row.style, index)
     return LongTable(content, widths, style=commands, repeatRows=1, splitInRow=1)
+
+
+def _compute_column_widths(
+    columns: Sequence[Column], rows: Sequence[Row], width: float
+) -> list[float]:
+    """Divide `width` as the columns ask, widening any that would break an amount, date or word."""
+    total_weight = sum(column.width for column in columns)
+    minimums = [
+        min(_measure_unbreakable([column.title, *(row.cells[index] for row in rows)]), width / 4)
+        for index, column in enumerate(columns)
+    ]
+    spare_width = width - sum(minimums)
+    if spare_width <= 0:
+        return [minimum * width / sum(minimums) for minimum in minimums]
+    extras = [
+        max(width * column.width / total_weight - minimum, 0)
+        for column, minimum in zip(columns, minimums, strict=True)
+    ]
+    return [
+        minimum + spare_width * extra / sum(extras)
+        for minimum, extra in zip(minimums, extras, strict=True)
+    ]
+
+
+def _measure_unbreakable(cells: Sequence[Cell]) -> float:
+    """Return the width of the widest word or value, with padding and a point to spare."""
+    texts = {
+        text
+        for cell in cells
+        for text in (cell.split() if isinstance(cell, str) else [format_cell(cell)])
+    }
+    widest = max((stringWidth(text, BOLD_FONT, BOLD_STYLE.fontSize) for text in texts), default=0)
+    return widest + 2 * _HORIZONTAL_PADDING + 1
 
 
 def _build_cell(cell: Cell, column: Column, width: float, style: ParagraphStyle) -> str | Paragraph:

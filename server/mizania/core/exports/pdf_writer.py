@@ -142,7 +142,7 @@ def _build_content(
 
 
 def _build_details(details: Mapping[str, Cell], width: float) -> PdfTable:
-    column_count = 3
+    column_count = 4 if len(details) == 4 else 3
     cells = _build_labelled_values(details, BODY_STYLE)
     cells += [[]] * (-len(cells) % column_count)
     rows = [cells[start : start + column_count] for start in range(0, len(cells), column_count)]

@@ -55,6 +55,10 @@ def describe_date(scope: ReportScope, day: date) -> dict[str, Cell]:
     return {"As at": day, "Branch": _describe_branch(scope)}
 
 
+def describe_books(scope: ReportScope) -> dict[str, Cell]:
+    return {"Books": "Closed" if scope.is_closed else "Open: figures may change"}
+
+
 def format_period(start: date, end: date) -> str:
     return f"{format_date(start)} to {format_date(end)}"
 

@@ -8,7 +8,12 @@ from uuid import UUID
 from mizania.core.exports.document import Cell, Column, Row, RowStyle, Table
 from mizania.core.money import ZERO
 from mizania.ledger.models import EntryKind
-from mizania.reports.documents.common import CASH_BASIS, ReportContent, describe_period
+from mizania.reports.documents.common import (
+    CASH_BASIS,
+    ReportContent,
+    describe_books,
+    describe_period,
+)
 from mizania.reports.general_ledger import GeneralLedger, GeneralLedgerAccount, LedgerLine
 from mizania.reports.scope import ReportScope
 
@@ -16,8 +21,8 @@ _COLUMNS = (
     Column("Code", is_printed=False),
     Column("Account", is_printed=False),
     Column("Date", 0.78),
-    Column("Description", 2.3),
-    Column("Type", 1.15),
+    Column("Description", 2.1),
+    Column("Type", 1.35),
     Column("Receipt", 1.1),
     Column("Branch", 0.95),
     Column("Entry", is_printed=False),
@@ -39,7 +44,7 @@ def lay_out_general_ledger(
     )
     return ReportContent(
         title="General ledger",
-        details=describe_period(scope),
+        details=describe_period(scope) | describe_books(scope),
         figures={
             "Accounts": len(report.accounts),
             "Debits": report.total_debits,

@@ -7,6 +7,7 @@ from mizania.core.exports.document import Column, Row, RowStyle, Table, format_d
 from mizania.reports.documents.common import (
     CASH_BASIS,
     ReportContent,
+    describe_books,
     describe_date,
     describe_period,
     format_period,
@@ -14,7 +15,7 @@ from mizania.reports.documents.common import (
 from mizania.reports.scope import ReportScope
 from mizania.reports.statements import BalanceSheet, IncomeStatement, StatementSection, TrialBalance
 
-_ACCOUNT_COLUMNS = (Column("Code", 0.4), Column("Account", 2.2))
+_ACCOUNT_COLUMNS = (Column("Code", 0.4), Column("Account", 2))
 
 
 def lay_out_income_statement(scope: ReportScope, report: IncomeStatement) -> ReportContent:
@@ -25,12 +26,12 @@ def lay_out_income_statement(scope: ReportScope, report: IncomeStatement) -> Rep
     ]
     columns = [
         *_ACCOUNT_COLUMNS,
-        Column(format_period(scope.start, scope.end), 1.35, is_numeric=True),
-        Column(format_period(report.previous_start, report.previous_end), 1.35, is_numeric=True),
+        Column(format_period(scope.start, scope.end), 1.45, is_numeric=True),
+        Column(format_period(report.previous_start, report.previous_end), 1.45, is_numeric=True),
     ]
     return ReportContent(
         title="Income and expenditure",
-        details=describe_period(scope),
+        details=describe_period(scope) | describe_books(scope),
         figures={
             "Income": report.income.total,
             "Expenditure": report.expenses.total,
@@ -62,7 +63,7 @@ def lay_out_balance_sheet(scope: ReportScope, report: BalanceSheet) -> ReportCon
     ]
     return ReportContent(
         title="Balance sheet",
-        details=describe_date(scope, scope.end),
+        details=describe_date(scope, scope.end) | describe_books(scope),
         figures={
             "Assets": report.assets.total,
             "Liabilities": report.liabilities.total,
@@ -86,7 +87,7 @@ def lay_out_trial_balance(scope: ReportScope, report: TrialBalance) -> ReportCon
     ]
     return ReportContent(
         title="Trial balance",
-        details=describe_date(scope, scope.end),
+        details=describe_date(scope, scope.end) | describe_books(scope),
         tables=[Table(columns, rows)],
         basis=f"Balances are cumulative from the first entry. {CASH_BASIS}",
     )

@@ -9,15 +9,16 @@ from pypdf import PdfReader
 from mizania.core.exports.document import Column, Document, Row, Table
 from mizania.core.exports.pdf_writer import PdfTooLongError, write_pdf
 
+COLUMNS = (Column("Payer"), Column("Amount", is_numeric=True))
 MARKUP = "<b>A & B</b>"
 
 
-def render_pages(rows, institution_name="Test Credit"):
+def render_pages(rows, *, institution_name="Test Credit", columns=COLUMNS):
     document = Document(
         institution_name=institution_name,
         title="Collections",
         details={"Period": "February 2026", "Branch": "Thika"},
-        tables=[Table([Column("Payer"), Column("Amount", is_numeric=True)], rows)],
+        tables=[Table(columns, rows)],
         generated_at=datetime(2026, 2, 10, 9, tzinfo=UTC),
         basis="Interest is income when received.",
     )
@@ -68,3 +69,11 @@ def test_cell_taller_than_a_page_continues_on_the_next():
 def test_endless_table_is_refused_without_being_read_to_its_end():
     with pytest.raises(PdfTooLongError, match="format=csv"):
         render_pages(repeat(Row(["Otieno", Decimal(1)])))
+
+
+def test_narrow_column_widens_so_that_an_amount_is_not_broken():
+    columns = [Column("Payer", 100), Column("Amount", 1, is_numeric=True)]
+
+    [page] = render_pages([Row(["Otieno", Decimal("123456789.50")])], columns=columns)
+
+    assert "123,456,789.50" in page
