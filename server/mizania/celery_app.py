@@ -8,6 +8,7 @@ from mizania.collections import tasks as collections_tasks
 from mizania.core.database import create_database_engine, create_session_factory
 from mizania.core.jobs import JobContext, PeriodicJob
 from mizania.core.settings import Settings
+from mizania.files import tasks as files_tasks
 from mizania.imports import tasks as imports_tasks
 from mizania.integrations import Integrations
 from mizania.mail import tasks as mail_tasks
@@ -24,6 +25,7 @@ def create_celery_app(settings: Settings, integrations: Integrations) -> Celery:
     context = JobContext(settings, session_factory)
     jobs = [
         *auth_tasks.list_jobs(context),
+        *files_tasks.list_jobs(context),
         *mail_tasks.list_jobs(context, integrations.mailer),
         *messaging_tasks.list_jobs(context, integrations.sms_gateway),
         *paybill_tasks.list_jobs(context),

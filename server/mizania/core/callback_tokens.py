@@ -9,7 +9,7 @@ from uuid import UUID
 from mizania.core.errors import ForbiddenError
 from mizania.core.settings import Settings
 
-CallbackPurpose = Literal["paybill", "ussd", "sms"]
+CallbackPurpose = Literal["paybill", "ussd"]
 
 # Hexadecimal only, because Safaricom refuses URLs that contain words such as "sql" or "exe".
 _TOKEN_PATTERN = re.compile(r"(?P<institution>[0-9a-f]{32})(?P<version>[0-9a-f]{4})[0-9a-f]{32}")
