@@ -76,17 +76,21 @@ def count_loans_by_state(session: Session, actor: Actor, *, loan_filter: LoanFil
 
 def build_loan_search_filter(actor: Actor, search: str) -> ColumnElement[bool]:
     """Match loans by part of the account number, or by their client's name, phone or ID."""
-    by_client = (
-        select(Loan.id)
-        .join(Loan.client)
-        .where(Client.institution_id == actor.institution_id, build_client_search_filter(search))
+    client_ids = (
+        select(Client.id)
+        .where(build_scope_filter(actor, Client), build_client_search_filter(search))
+        .correlate(None)
     )
-    by_account_no = select(Loan.id).where(
-        Loan.institution_id == actor.institution_id,
-        Loan.account_key.contains(normalize_reference(search) or search, autoescape=True),
-    )
+    if not any(character.isdigit() for character in search):
+        return Loan.client_id.in_(client_ids)
+    loan_ids = select(Loan.id).where(build_scope_filter(actor, Loan)).correlate(None)
     # Each branch of a union uses its own index, which an OR across two tables cannot.
-    return Loan.id.in_(union(by_client.correlate(None), by_account_no.correlate(None)))
+    return Loan.id.in_(
+        union(
+            loan_ids.where(Loan.client_id.in_(client_ids)),
+            loan_ids.where(Loan.account_key.contains(normalize_reference(search), autoescape=True)),
+        )
+    )
 
 
 def _list_conditions(actor: Actor, loan_filter: LoanFilter) -> list[ColumnElement[bool]]:
