@@ -147,19 +147,17 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("batch_id IS NOT NULL"),
     )
+    op.create_index(op.f("ix_sms_messages_client_id"), "sms_messages", ["client_id"], unique=False)
     op.create_index(
-        op.f("ix_sms_messages_client_id_id"), "sms_messages", ["client_id", "id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_sms_messages_institution_id_id"),
+        op.f("ix_sms_messages_institution_id_created_at_id"),
         "sms_messages",
-        ["institution_id", "id"],
+        ["institution_id", "created_at", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_sms_messages_institution_id_status_id"),
+        op.f("ix_sms_messages_institution_id_status_created_at"),
         "sms_messages",
-        ["institution_id", "status", "id"],
+        ["institution_id", "status", "created_at"],
         unique=False,
     )
     op.create_index(

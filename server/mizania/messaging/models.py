@@ -84,9 +84,9 @@ class SmsMessage(BranchRecord):
 
     __tablename__ = "sms_messages"
     __table_args__ = (
-        Index(None, "institution_id", "id"),
-        Index(None, "institution_id", "status", "id"),
-        Index(None, "client_id", "id"),
+        Index(None, "institution_id", "created_at", "id"),
+        Index(None, "institution_id", "status", "created_at"),
+        Index(None, "client_id"),
         Index(None, "batch_id", "status", postgresql_where=text("batch_id IS NOT NULL")),
         Index(None, "provider_id", postgresql_where=text("provider_id IS NOT NULL")),
         Index(

@@ -32,7 +32,9 @@ def list_messages(
         statement = statement.where(SmsMessage.batch_id == query.batch_id)
     if query.status:
         statement = statement.where(SmsMessage.status == query.status)
-    return fetch_page(session, statement, query, order_by=[SmsMessage.id], descending=True)
+    return fetch_page(
+        session, statement, query, order_by=[SmsMessage.created_at, SmsMessage.id], descending=True
+    )
 
 
 def resend_message(

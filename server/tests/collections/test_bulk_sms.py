@@ -2,7 +2,7 @@ import pytest
 
 from mizania.clients.models import ClientStatus
 from mizania.core.actor import Role
-from tests.support.messaging import OutboxWorker, list_bodies, send_bulk_sms
+from tests.support.messaging import OutboxWorker, list_bodies, remove_gateway, send_bulk_sms
 
 
 def preview(lender, **values):
@@ -94,7 +94,7 @@ def test_empty_group_is_refused(lender):
 
 
 def test_bulk_sms_is_refused_without_a_gateway(lender, app, monkeypatch):
-    monkeypatch.setattr(app.state, "sms_gateway", None)
+    remove_gateway(app, monkeypatch)
     lender.create_client()
 
     assert send_bulk_sms(lender.manager).json()["code"] == "sms_not_configured"

@@ -1,6 +1,6 @@
 from mizania.clients.models import ClientStatus
 from tests.support.collections import run_daily_jobs
-from tests.support.messaging import list_bodies
+from tests.support.messaging import list_bodies, remove_gateway
 
 LOAN_BODY = "{account}: {amount} by {due}, balance {balance}"
 
@@ -70,7 +70,7 @@ def test_landline_is_refused(lender):
 
 
 def test_message_is_refused_without_a_gateway(lender, app, monkeypatch):
-    monkeypatch.setattr(app.state, "sms_gateway", None)
+    remove_gateway(app, monkeypatch)
 
     assert send_sms(lender, lender.create_client().id).json()["code"] == "sms_not_configured"
 

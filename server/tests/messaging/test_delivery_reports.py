@@ -1,7 +1,7 @@
 import pytest
 
 from dev.fake_sms_gateway import DELIVERY_TOKEN, FakeMode
-from tests.support.messaging import create_message
+from tests.support.messaging import create_message, remove_gateway
 
 URL = f"/sms/delivery/{DELIVERY_TOKEN}"
 
@@ -53,7 +53,7 @@ def test_report_with_a_wrong_token_changes_nothing(http, lender, worker, sent_me
 
 
 def test_report_is_refused_without_a_gateway(http, app, monkeypatch):
-    monkeypatch.setattr(app.state, "sms_gateway", None)
+    remove_gateway(app, monkeypatch)
 
     assert http.post(URL, data={"id": "1", "status": "Success"}).status_code == 403
 

@@ -6,7 +6,6 @@ from threading import Event, Thread
 from urllib.parse import parse_qsl
 
 import pytest
-from pydantic import ValidationError
 
 from mizania.messaging.gateway import (
     DeliveryReport,
@@ -96,14 +95,14 @@ def test_no_gateway_exists_without_a_url(monkeypatch):
 def test_url_requires_an_acceptance_expression(provider, monkeypatch):
     monkeypatch.delenv("SMS_ACCEPTED_EXPRESSION")
 
-    with pytest.raises(ValidationError, match="SMS_ACCEPTED_EXPRESSION is required"):
+    with pytest.raises(SystemExit, match="SMS_ACCEPTED_EXPRESSION is required"):
         create_http_sms_gateway()
 
 
 def test_invalid_expression_is_refused_at_start(provider, monkeypatch):
     monkeypatch.setenv("SMS_MESSAGE_ID_EXPRESSION", "Recipients[")
 
-    with pytest.raises(ValidationError, match="message_id_expression"):
+    with pytest.raises(SystemExit, match="SMS_MESSAGE_ID_EXPRESSION"):
         create_http_sms_gateway()
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from mizania.messaging.defaults import DEFAULT_BODIES
-from tests.support.messaging import create_custom_template, get_template
+from tests.support.messaging import create_custom_template, get_template, remove_gateway
 
 ALL_DEFAULT_BODIES = [body for bodies in DEFAULT_BODIES.values() for body in bodies.values()]
 
@@ -89,6 +89,6 @@ def test_automatic_template_cannot_be_deleted(lender):
 
 
 def test_settings_say_when_no_gateway_is_configured(lender, app, monkeypatch):
-    monkeypatch.setattr(app.state, "sms_gateway", None)
+    remove_gateway(app, monkeypatch)
 
     assert lender.officer.get("/settings/sms").json()["isConfigured"] is False

@@ -3,6 +3,7 @@
 from sqlalchemy import delete
 
 from dev.fake_sms_gateway import FakeSmsGateway
+from mizania.messaging.dependencies import get_sms_gateway
 from mizania.messaging.models import SmsEvent, SmsMessage
 from mizania.messaging.sending import process_outbox
 
@@ -24,6 +25,10 @@ class OutboxWorker:
     @property
     def sent_bodies(self):
         return [message["body"] for message in self.gateway.list_messages()]
+
+
+def remove_gateway(app, monkeypatch):
+    monkeypatch.setitem(app.dependency_overrides, get_sms_gateway, lambda: None)
 
 
 def create_message(lender, *, client=None, body="Hello", **values):
