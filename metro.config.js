@@ -1,11 +1,12 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const unwatchedDirectories = ['server', 'screenshots', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    blockList: unwatchedDirectories.map(
+      name => new RegExp(`^${path.join(__dirname, name).replace(/\W/g, '\\$&')}[\\\\/]`),
+    ),
+  },
+});

@@ -8,6 +8,7 @@ from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 
 from dev.databases import create_database_if_absent, drop_database, replace_database_name
+from dev.fake_sms_gateway import create_dev_sms_gateway
 from mizania.api import create_app
 from mizania.core.migrations import upgrade_database
 from mizania.core.settings import Settings
@@ -52,7 +53,7 @@ def settings(database_url, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def app(settings):
-    return create_app(settings, Integrations())
+    return create_app(settings, Integrations(sms_gateway=create_dev_sms_gateway(settings)))
 
 
 @pytest.fixture(scope="session")

@@ -1,0 +1,43 @@
+/** What every request has in common, whether `fetch` or the Device's file transfer sends it. */
+import { ApiError, isConnectionError, parseErrorResponse } from './ApiError';
+import { useConnection } from './connection';
+
+export const REQUEST_TIMEOUT_MILLISECONDS = 15_000;
+
+export interface Exchange<Result> {
+  status: number;
+  result: Result;
+  readBody: () => Promise<string>;
+}
+
+/** Runs `send`, records whether the server answered, and turns any failure into an ApiError. */
+export async function performExchange<Result>(
+  send: () => Promise<Exchange<Result>>,
+): Promise<Result> {
+  if (!useConnection.getState().hasNetwork) {
+    throw new ApiError(0, 'offline');
+  }
+  const exchange = await send().catch(() => null);
+  if (exchange && exchange.status < 400) {
+    useConnection.setState({ isServerReachable: true });
+    return exchange.result;
+  }
+  const error = exchange
+    ? parseErrorResponse(exchange.status, await exchange.readBody())
+    : new ApiError(0, 'server_unreachable');
+  useConnection.setState({ isServerReachable: !isConnectionError(error) });
+  throw error;
+}
+
+export function fetchWithTimeout(request: Request): Promise<Response> {
+  return performExchange(async () => {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MILLISECONDS);
+    try {
+      const response = await fetch(request, { signal: controller.signal });
+      return { status: response.status, result: response, readBody: () => response.text() };
+    } finally {
+      clearTimeout(timer);
+    }
+  });
+}

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '@/navigation/types';
+
+export type AuthRoutes = {
+  SignIn: undefined;
+};
+
+export const authScreens: Partial<ScreenMap<AuthRoutes>> = {};

@@ -1,0 +1,9 @@
+import type { ScreenMap } from '@/navigation/types';
+
+export type MessagingRoutes = {
+  Communication: undefined;
+  BulkSms: undefined;
+  SmsTemplates: undefined;
+};
+
+export const messagingScreens: Partial<ScreenMap<MessagingRoutes>> = {};

@@ -1,0 +1,10 @@
+import type { ScreenMap } from '@/navigation/types';
+
+export type SyncRoutes = {
+  Sync: undefined;
+};
+
+export const syncScreens: Partial<ScreenMap<SyncRoutes>> = {
+  Home: Gallery,
+  Clients: List,
+} as never;

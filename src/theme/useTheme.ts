@@ -1,0 +1,20 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { usePreferences } from '@/lib/preferences';
+import { darkTheme, lightTheme, type Theme } from './themes';
+
+export function useTheme(): Theme {
+  const appearance = usePreferences(preferences => preferences.appearance);
+  const systemScheme = useColorScheme();
+  return (appearance === 'system' ? systemScheme : appearance) === 'dark' ? darkTheme : lightTheme;
+}
+
+/** Returns a hook that selects the style sheet of the current theme. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
