@@ -4,7 +4,4 @@ export type SyncRoutes = {
   Sync: undefined;
 };
 
-export const syncScreens: Partial<ScreenMap<SyncRoutes>> = {
-  Home: Gallery,
-  Clients: List,
-} as never;
+export const syncScreens: Partial<ScreenMap<SyncRoutes>> = {};
