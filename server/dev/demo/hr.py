@@ -32,8 +32,7 @@ class DemoEmployee(NamedTuple):
     basic_pay: int
     allowances: int
     deductions: int
-    # None for those employed since the institution opened.
-    tenure_days: int | None = None
+    is_new_hire: bool = False
 
 
 _EMPLOYEES = [
@@ -44,7 +43,7 @@ _EMPLOYEES = [
     DemoEmployee("Halima Abdi", "Loan officer", 1, 16_000, 2_000, 1_850),
     DemoEmployee("Kevin Kiprono", "Loan officer", 2, 15_500, 2_000, 1_790),
     DemoEmployee("Esther Njoki", "Cashier, part time", 1, 9_000, 0, 930),
-    DemoEmployee("Samuel Wekesa", "Rider, part time", 2, 8_000, 1_000, 930, tenure_days=45),
+    DemoEmployee("Samuel Wekesa", "Rider, part time", 2, 8_000, 1_000, 930, is_new_hire=True),
 ]
 
 _STATUS_WEIGHTS = {
@@ -68,8 +67,8 @@ def seed_hr(demo: DemoContext) -> None:
 
 
 def _create_employees(demo: DemoContext) -> None:
+    hired_on = demo.today - relativedelta(months=1, day=10)
     for employee in _EMPLOYEES:
-        tenure_days = employee.tenure_days
         values = EmployeeInput(
             branch_id=demo.branches[employee.branch_index].id,
             name=employee.name,
@@ -79,7 +78,7 @@ def _create_employees(demo: DemoContext) -> None:
             basic_pay=Decimal(employee.basic_pay),
             allowances=Decimal(employee.allowances),
             deductions=Decimal(employee.deductions),
-            start_date=demo.today - timedelta(days=tenure_days) if tenure_days else demo.opened_on,
+            start_date=hired_on if employee.is_new_hire else demo.opened_on,
         )
         create_employee(demo.session, demo.actors[Role.HR], values=values)
 
