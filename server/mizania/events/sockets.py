@@ -71,10 +71,9 @@ class SocketServer:
         except SQLAlchemyError as error:
             raise SocketRefusedError(ServiceUnavailableError.code) from error
         actor = subscriber.actor
-        if self._server.manager.is_connected(sid, "/"):
-            self._subscribers_by_sid[sid] = subscriber
-            if self._authorizer.may_receive_events(actor):
-                await self._server.enter_room(sid, _get_room(actor.institution_id, actor.branch_id))
+        if self._authorizer.may_receive_events(actor):
+            await self._server.enter_room(sid, _get_room(actor.institution_id, actor.branch_id))
+        self._subscribers_by_sid[sid] = subscriber
 
     async def _handle_disconnect(self, sid: str, _reason: str) -> None:
         self._subscribers_by_sid.pop(sid, None)
@@ -102,6 +101,7 @@ class SocketServer:
         actors = await asyncio.to_thread(self._authorizer.load_actors, sign_in_ids)
         for sid, subscriber in subscribers.items():
             if actors.get(subscriber.sign_in_id) != subscriber.actor:
+                self._subscribers_by_sid.pop(sid, None)
                 await self._server.disconnect(sid)
 
 

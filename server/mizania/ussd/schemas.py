@@ -6,7 +6,7 @@ from mizania.core.schemas import ApiModel, ShortText
 class UssdRequest(ApiModel):
     """One step of a session. The aggregator's other fields are not needed."""
 
-    phone_number: ShortText
+    phone_number: ShortText = ""
     text: str = Field(default="", max_length=2000, description="All inputs so far, joined by *")
 
 

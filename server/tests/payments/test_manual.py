@@ -98,7 +98,6 @@ def test_concurrent_requests_with_one_idempotency_key_create_one_payment(lender)
     loan = lender.create_active_loan()
     values = {"headers": {"Idempotency-Key": "one-tap"}, "paidAt": get_now().isoformat()}
 
-
     with ThreadPoolExecutor() as executor:
         responses = list(executor.map(lambda _: post_payment(lender, loan, **values), range(5)))
 
