@@ -156,7 +156,14 @@ def _select_positions(actor: Actor, scope: ReportScope) -> Subquery:
         else_=RiskBucket.OVER_90_DAYS.value,
     )
     return (
-        select(balances, days_late.label("days_late"), bucket.label("bucket"))
+        select(
+            balances,
+            Loan.account_no,
+            Loan.client_id,
+            Loan.branch_id,
+            days_late.label("days_late"),
+            bucket.label("bucket"),
+        )
         .join_from(balances, Loan, Loan.id == balances.c.loan_id)
         .outerjoin(oldest_unpaid, true())
         .subquery()
@@ -166,8 +173,8 @@ def _select_positions(actor: Actor, scope: ReportScope) -> Subquery:
 def _select_loans(positions: Subquery, bucket: RiskBucket | None) -> Select[Any]:
     loan: Bundle[Any] = Bundle(
         "loan",
-        Loan.id,
-        Loan.account_no,
+        positions.c.loan_id.label("id"),
+        positions.c.account_no,
         Client.full_name.label("client_name"),
         Branch.name.label("branch_name"),
         positions.c.days_late,
@@ -175,8 +182,7 @@ def _select_loans(positions: Subquery, bucket: RiskBucket | None) -> Select[Any]
     )
     return (
         select(loan)
-        .join_from(positions, Loan, Loan.id == positions.c.loan_id)
-        .join(Client, Client.id == Loan.client_id)
-        .join(Branch, Branch.id == Loan.branch_id)
+        .join_from(positions, Client, Client.id == positions.c.client_id)
+        .join(Branch, Branch.id == positions.c.branch_id)
         .where(positions.c.bucket == bucket.value if bucket else positions.c.days_late > 0)
     )
