@@ -46,6 +46,6 @@
   </head>
   <body>
     <div id="root" data-api-url="%API_URL%"></div>
-    <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>
+    <script type="module" src="/dev/preview/index.bundle?platform=web&dev=true"></script>
   </body>
 </html>

@@ -14,7 +14,7 @@ export const test = base.extend<{ app: AppDriver; lender: Lender }>({
   /** Fails the test if the app logs an error or a warning. */
   app: async ({ page }, use) => {
     const problems: string[] = [];
-    page.on('pageerror', error => problems.push(error.stack));
+    page.on('pageerror', error => problems.push(error.stack || error.message));
     page.on('console', message => {
       const isProblem = ['error', 'warning'].includes(message.type());
       if (isProblem && !PREVIEW_MESSAGES.some(pattern => pattern.test(message.text()))) {
