@@ -304,6 +304,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["loan_id"], ["loans.id"], name=op.f("fk_allocations_loan_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_allocations")),
     )
+    op.create_index(
+        op.f("ix_allocations_institution_id_loan_id"),
+        "allocations",
+        ["institution_id", "loan_id"],
+        postgresql_include=["date", "branch_id", "principal"],
+    )
     op.create_index(op.f("ix_allocations_loan_id"), "allocations", ["loan_id"], unique=False)
     op.create_table(
         "installments",
@@ -322,6 +328,12 @@ def upgrade() -> None:
         sa.Column("settled_on", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(["loan_id"], ["loans.id"], name=op.f("fk_installments_loan_id")),
         sa.PrimaryKeyConstraint("loan_id", "no", name=op.f("pk_installments")),
+    )
+    op.create_index(
+        op.f("ix_installments_loan_id_no"),
+        "installments",
+        ["loan_id", "no"],
+        postgresql_include=["due_date", "remaining_principal"],
     )
     op.create_index(
         op.f("ix_installments_institution_id_due_date"),

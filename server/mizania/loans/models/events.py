@@ -100,6 +100,11 @@ class Allocation(BranchRecord):
     """
 
     __tablename__ = "allocations"
+    __table_args__ = (
+        Index(
+            None, "institution_id", "loan_id", postgresql_include=["date", "branch_id", "principal"]
+        ),
+    )
 
     loan_id: Mapped[UUID] = mapped_column(ForeignKey("loans.id"), index=True)
     kind: Mapped[EntryKind]

@@ -110,7 +110,10 @@ class Installment(Base):
     """Reached only through its loan, whose scope it shares."""
 
     __tablename__ = "installments"
-    __table_args__ = (Index(None, "institution_id", "due_date"),)
+    __table_args__ = (
+        Index(None, "institution_id", "due_date"),
+        Index(None, "loan_id", "no", postgresql_include=["due_date", "remaining_principal"]),
+    )
 
     loan_id: Mapped[UUID] = mapped_column(ForeignKey("loans.id"), primary_key=True)
     no: Mapped[int] = mapped_column(primary_key=True)

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/api/types';
+import { formatDate, toLocalDate } from '@/lib/dates';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import {
+  Column,
+  EmptyState,
+  Money,
+  PagedSection,
+  ProgressBar,
+  Row,
+  StateBadge,
+  Text,
+  Touchable,
+} from '@/ui';
+import { spacing } from '@/theme';
+import { useLoans } from '../api';
+import { describeStanding, isOwed } from '../descriptions';
+
+export function ClientLoansSection({ clientId }: { clientId: string }) {
+  const { t } = useTranslation();
+  const query = useLoans({ clientId });
+  return (
+    <PagedSection
+      query={query}
+      renderItem={loan => <ClientLoanRow loan={loan} />}
+      empty={
+        <EmptyState
+          icon="hand-coin-outline"
+          title={t('loans.list.emptyTitle')}
+          message={t('loans.list.emptyForClient')}
+        />
+      }
+    />
+  );
+}
+
+function ClientLoanRow({ loan }: { loan: Schemas['LoanSummary'] }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOverdue = loan.state === 'overdue';
+  const startedOn = loan.disbursedOn ?? toLocalDate(loan.appliedAt);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Loan', { loanId: loan.id })}
+      style={{ padding: spacing.lg, gap: spacing.sm }}
+    >
+      <Row align="flex-start">
+        <Column isFlexible>
+          <Money amount={loan.principal} variant="subheading" />
+          <Text variant="secondary" color="muted">
+            {[loan.accountNo, loan.productName, formatDate(startedOn)].join(' · ')}
+          </Text>
+        </Column>
+        <StateBadge state={loan.state} />
+      </Row>
+      {isOwed(loan) && (
+        <>
+          <ProgressBar
+            ratio={loan.repaidPct / 100}
+            label={t('loans.overview.repaid')}
+            color={isOverdue ? 'danger' : 'primary'}
+          />
+          <Row justify="space-between">
+            <Text isTabular variant="secondary" weight="medium">
+              {t('loans.list.left', { amount: loan.balance })}
+            </Text>
+            <Text variant="secondary" color={isOverdue ? 'danger' : 'muted'}>
+              {describeStanding(loan)}
+            </Text>
+          </Row>
+        </>
+      )}
+    </Touchable>
+  );
+}
