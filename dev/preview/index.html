@@ -33,6 +33,9 @@
         margin: 0;
         overflow: hidden;
       }
+      #root {
+        display: flex;
+      }
       /* A phone draws no scrollbar, no outline around an input, and no synthetic bold. */
       * {
         scrollbar-width: none;
