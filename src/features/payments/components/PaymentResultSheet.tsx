@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/api/types';
+import { formatMoney } from '@/lib/money';
+import { Button, Card, Column, Divider, IconTile, KeyValue, Money, Sheet, Text } from '@/ui';
+import { useShareReceipt } from '../useShareReceipt';
+import { SplitLines } from './SplitLines';
+
+interface PaymentResultSheetProps {
+  payment: Schemas['PaymentDetail'];
+  onClose: () => void;
+}
+
+export function PaymentResultSheet({ payment, onClose }: PaymentResultSheetProps) {
+  const { t } = useTranslation();
+  const shareReceipt = useShareReceipt(payment);
+  const { loan, split } = payment;
+  return (
+    <Sheet
+      title={t('payments.result.title')}
+      subtitle={`${loan?.clientName} · ${loan?.accountNo}`}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            icon="share-variant-outline"
+            label={t('payments.actions.share')}
+            onPress={shareReceipt}
+          />
+          <Button label={t('common.done')} onPress={onClose} />
+        </>
+      }
+    >
+      <Column align="center" gap="xs">
+        <IconTile name="check-bold" tone="success" size={56} />
+        <Money variant="display" amount={payment.amount} />
+        <Text variant="secondary" color="muted" align="center">
+          {loan?.state === 'closed'
+            ? t('payments.result.loanClosed')
+            : t('payments.result.receipt', { receiptNo: payment.receiptNo })}
+        </Text>
+      </Column>
+      {loan && split && (
+        <Card isInset>
+          <Column gap="sm">
+            <SplitLines split={split} />
+            <Divider />
+            <KeyValue
+              isTotal
+              label={t('payments.result.newBalance')}
+              value={formatMoney(loan.balance)}
+            />
+          </Column>
+        </Card>
+      )}
+    </Sheet>
+  );
+}
