@@ -21,8 +21,13 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('socket.io-client', () => ({
-  io: () => ({ on: jest.fn(), onAny: jest.fn(), disconnect: jest.fn(), io: { on: jest.fn() } }),
+  io: () => ({ on: jest.fn(), onAny: jest.fn(), off: jest.fn(), disconnect: jest.fn() }),
 }));
+
+/** The bottom sheet logs these because the test renderer has no native views. */
+const IGNORED_WARNINGS = /Dependencies should only be used on the web|scrollable node handle/;
+const printWarning = console.warn;
+console.warn = (...values) => IGNORED_WARNINGS.test(values[0]) || printWarning(...values);
 
 configure({ asyncUtilTimeout: 5_000 });
 

@@ -7,6 +7,7 @@ const PREVIEW_MESSAGES = [
   /^Failed to load resource/,
   /^WebSocket connection to/,
   /^props\.pointerEvents is deprecated/,
+  /^could not find scrollable ref/,
   /Reduced motion setting is enabled/,
 ];
 

@@ -28,7 +28,8 @@ export function FloatingTabBar({ tabs, selectedIndex, onSelect }: FloatingTabBar
     return null;
   }
   return (
-    <View style={[styles.host, { bottom: bottom + spacing.sm }]}>
+    <View style={[styles.host, { paddingBottom: bottom + spacing.sm }]}>
+      <View style={styles.underlay} />
       <View style={styles.card}>
         <View role="tablist" style={styles.tabs}>
           <Animated.View style={[styles.pill, { width: `${tabWidthPct}%` }, pillPosition]} />
@@ -67,10 +68,20 @@ export function FloatingTabBar({ tabs, selectedIndex, onSelect }: FloatingTabBar
 const useStyles = createThemedStyles(({ colors, tints, shadows }) => ({
   host: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.md,
     alignItems: 'center',
-    pointerEvents: 'box-none',
+  },
+  // Hides the content that scrolls past the card's lower half.
+  underlay: {
+    position: 'absolute',
+    top: sizes.tabBar / 2,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
   },
   card: {
     width: '100%',

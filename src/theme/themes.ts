@@ -54,13 +54,23 @@ export function addOpacity(color: string, opacity: number): string {
   return color + alpha.toString(16).padStart(2, '0');
 }
 
+/** An opaque color keeps the contrast of its text, whatever it is drawn over. */
+function blendColors(color: string, background: string, opacity: number): string {
+  const channels = [1, 3, 5].map(offset => {
+    const readChannel = (hex: string) => parseInt(hex.slice(offset, offset + 2), 16);
+    const value = readChannel(color) * opacity + readChannel(background) * (1 - opacity);
+    return Math.round(value).toString(16).padStart(2, '0');
+  });
+  return `#${channels.join('')}`;
+}
+
 function createTints(colors: typeof lightColors, opacity: number): Theme['tints'] {
   return {
-    primary: addOpacity(colors.primary, opacity),
-    success: addOpacity(colors.success, opacity),
-    warning: addOpacity(colors.warning, opacity),
-    danger: addOpacity(colors.danger, opacity),
-    info: addOpacity(colors.info, opacity),
+    primary: blendColors(colors.primary, colors.surface, opacity),
+    success: blendColors(colors.success, colors.surface, opacity),
+    warning: blendColors(colors.warning, colors.surface, opacity),
+    danger: blendColors(colors.danger, colors.surface, opacity),
+    info: blendColors(colors.info, colors.surface, opacity),
     muted: colors.inset,
   };
 }

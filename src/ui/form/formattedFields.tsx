@@ -22,9 +22,8 @@ function parsePhoneText(text: string): string {
   return formatWithMask({ text: compactText.replace(/^(?=[17])/, '0'), mask: PHONE_MASK }).masked;
 }
 
-/** Some keyboards offer only a comma as the decimal separator. Commas elsewhere group digits. */
 function parseAmountText(text: string): string {
-  return text.replace(/,$/, '.').replace(/[^\d.]/g, '');
+  return text.replace(/[^\d.]/g, '');
 }
 
 /** Its value is a decimal string without separators. */
