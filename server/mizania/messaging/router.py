@@ -64,7 +64,7 @@ def create_sms_template(
 
 @router.post("/sms/templates/preview")
 def preview_sms_template(
-    session: DatabaseSession, actor: Administrator, values: SmsBodyInput
+    session: DatabaseSession, actor: BulkSmsSender, values: SmsBodyInput
 ) -> SmsPreview:
     return templates.preview_template(session, actor, body=values.body)
 

@@ -40,7 +40,7 @@ def create_sms_template(lender, user):
     return Sample(json={"name": "Holiday", "body": "Hello"})
 
 
-@protected_route("POST /sms/templates/preview", roles=[ADMIN], scope=Scope.CALLER)
+@protected_route("POST /sms/templates/preview", roles=[ADMIN, MANAGER], scope=Scope.CALLER)
 def preview_sms_template(lender, user):
     return Sample(json={"body": "Hello"})
 

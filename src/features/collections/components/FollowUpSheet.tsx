@@ -1,0 +1,94 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { getToday } from '@/lib/dates';
+import { allowEmpty, amountSchema, noteSchema } from '@/lib/validation';
+import {
+  AmountField,
+  Chip,
+  ChipBar,
+  Column,
+  DateField,
+  FormSheet,
+  showToast,
+  TextField,
+  useZodForm,
+} from '@/ui';
+import { useCreateFollowUp } from '../api';
+
+const COMMON_NOTES = ['called', 'noAnswer', 'phoneOff', 'visited'] as const;
+
+const schema = z.object({
+  note: noteSchema,
+  promiseDate: allowEmpty(z.string()),
+  promiseAmount: allowEmpty(amountSchema),
+});
+
+interface FollowUpSheetProps {
+  loanId: string;
+  /** Names the client and the loan. */
+  subtitle?: string;
+  onClose: () => void;
+}
+
+export function FollowUpSheet({ loanId, subtitle, onClose }: FollowUpSheetProps) {
+  const { t } = useTranslation();
+  const form = useZodForm(schema, { note: '', promiseDate: '', promiseAmount: '' });
+  const { control } = form;
+  const hasPromise = useWatch({ control, name: 'promiseDate' }) !== '';
+  const createFollowUp = useCreateFollowUp();
+
+  function appendToNote(sentence: string) {
+    const note = `${form.getValues('note').trim()} ${sentence}. `.trimStart();
+    form.setValue('note', note, { shouldDirty: true, shouldValidate: true });
+  }
+
+  async function save({ note, promiseDate, promiseAmount }: z.output<typeof schema>) {
+    const promise = promiseDate ? { promiseDate, promiseAmount } : {};
+    await createFollowUp.mutateAsync({ body: { loanId, note, ...promise } });
+    showToast(t('collections.followUps.saved'));
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t('collections.followUps.add')}
+      subtitle={subtitle}
+      form={form}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <Column gap="xs">
+        <TextField
+          multiline
+          control={control}
+          name="note"
+          label={t('common.note')}
+          placeholder={t('collections.followUps.notePlaceholder')}
+        />
+        <ChipBar>
+          {COMMON_NOTES.map(name => {
+            const sentence = t(`collections.followUps.commonNotes.${name}`);
+            return <Chip key={name} label={sentence} onPress={() => appendToNote(sentence)} />;
+          })}
+        </ChipBar>
+      </Column>
+      <DateField
+        isOptional
+        control={control}
+        name="promiseDate"
+        label={t('collections.followUps.promiseDate')}
+        min={getToday()}
+      />
+      {hasPromise && (
+        <AmountField
+          isOptional
+          control={control}
+          name="promiseAmount"
+          label={t('collections.followUps.promiseAmount')}
+          hint={t('collections.followUps.promiseAmountHint')}
+        />
+      )}
+    </FormSheet>
+  );
+}

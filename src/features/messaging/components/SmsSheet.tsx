@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Schemas } from '@/api/types';
+import { formatPhone } from '@/lib/phone';
+import { FormSheet, Sheet, showToast, useZodForm } from '@/ui';
+import { useSendClientSms, useSmsSettings } from '../api';
+import { smsBodySchema } from '../smsBody';
+import { SmsBodyField } from './SmsBodyField';
+import { SmsNotConfiguredNotice } from './SmsNotConfiguredNotice';
+import { ClientSmsPreview } from './SmsPreview';
+import { TemplateChips } from './TemplateChips';
+
+const schema = z.object({ body: smsBodySchema });
+
+export type SmsRecipient = Pick<Schemas['ClientDetail'], 'id' | 'fullName' | 'phone'>;
+
+interface SmsSheetProps {
+  client: SmsRecipient;
+  /** The loan whose figures fill the placeholders. By default, the one that is due earliest. */
+  loanId?: string;
+  onClose: () => void;
+}
+
+export function SmsSheet({ client, loanId, onClose }: SmsSheetProps) {
+  const { t } = useTranslation();
+  const form = useZodForm(schema, { body: '' });
+  const sendSms = useSendClientSms();
+  const isConfigured = useSmsSettings().data?.isConfigured ?? true;
+  const sheet = {
+    title: t('messaging.sendSms'),
+    subtitle: `${client.fullName} · ${formatPhone(client.phone)}`,
+    onClose,
+  };
+
+  async function send({ body }: z.output<typeof schema>) {
+    await sendSms.mutateAsync({ body: { clientId: client.id, loanId, body } });
+    showToast(t('messaging.queued'));
+    onClose();
+  }
+
+  if (!isConfigured) {
+    return (
+      <Sheet {...sheet}>
+        <SmsNotConfiguredNotice />
+      </Sheet>
+    );
+  }
+  return (
+    <FormSheet {...sheet} form={form} submitLabel={t('messaging.send')} onSubmit={send}>
+      <TemplateChips onSelect={body => form.setValue('body', body, { shouldValidate: true })} />
+      <SmsBodyField
+        control={form.control}
+        name="body"
+        renderPreview={body => (
+          <ClientSmsPreview clientId={client.id} loanId={loanId} body={body} />
+        )}
+      />
+    </FormSheet>
+  );
+}
