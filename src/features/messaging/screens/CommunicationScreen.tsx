@@ -24,6 +24,11 @@ export function CommunicationScreen({ route }: RouteProps<'Communication'>) {
     onPress: () => navigation.navigate('SmsTemplates'),
   } as const;
 
+  function composeSms(client: SmsRecipient) {
+    setIsPickingClient(false);
+    setRecipient(client);
+  }
+
   return (
     <Screen
       title={t('messaging.title')}
@@ -61,7 +66,7 @@ export function CommunicationScreen({ route }: RouteProps<'Communication'>) {
         />
       </FloatingActions>
       {isPickingClient && (
-        <ClientPickerSheet onSelect={setRecipient} onClose={() => setIsPickingClient(false)} />
+        <ClientPickerSheet onPick={composeSms} onClose={() => setIsPickingClient(false)} />
       )}
       {recipient && <SmsSheet client={recipient} onClose={() => setRecipient(null)} />}
     </Screen>
