@@ -18,7 +18,7 @@ from mizania.core.models import Base
 # A record's id, alone or in a stored file's path.
 _REFERENCE = re.compile(r"(?:/files/)?(?P<id>[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})")
 # Other fields hold what users typed, and an id there may belong to another institution.
-_REFERENCE_FIELD_SUFFIXES = ("Id", "By", "Path", "path")
+_REFERENCE_FIELD_SUFFIXES = ("Id", "By", "Path")
 
 _KINDS_BY_COLUMN_TYPE = {
     Boolean: AuditValueKind.CHOICE,
@@ -26,6 +26,13 @@ _KINDS_BY_COLUMN_TYPE = {
     Date: AuditValueKind.DATE,
     DateTime: AuditValueKind.INSTANT,
     Numeric: AuditValueKind.MONEY,
+}
+_KINDS_BY_COLUMN_NAME = {
+    "country": AuditValueKind.CHOICE,
+    "month": AuditValueKind.MONTH,
+    "payer_phone": AuditValueKind.PHONE,
+    "phone": AuditValueKind.PHONE,
+    "working_weekdays": AuditValueKind.WEEKDAYS,
 }
 
 
@@ -70,6 +77,8 @@ def _describe_value(field: str, value: object, names: Mapping[UUID, str]) -> str
         return str(value).lower()
     if isinstance(value, list):
         return ", ".join(map(str, value))
+    if isinstance(value, dict):
+        return ", ".join(f"{key}: {item}" for key, item in value.items())
     if record_id := _parse_reference(field, value):
         return names.get(record_id)
     return str(value)
@@ -99,6 +108,4 @@ def _get_kinds_by_field() -> dict[str, AuditValueKind]:
 def _get_column_kind(column: Column[Any]) -> AuditValueKind | None:
     if "pct" in column.name.split("_"):
         return AuditValueKind.PERCENTAGE
-    if column.name == "phone":
-        return AuditValueKind.PHONE
-    return _KINDS_BY_COLUMN_TYPE.get(type(column.type))
+    return _KINDS_BY_COLUMN_NAME.get(column.name) or _KINDS_BY_COLUMN_TYPE.get(type(column.type))

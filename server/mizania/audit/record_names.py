@@ -14,24 +14,35 @@ from sqlalchemy.types import Uuid
 from mizania.core.models import Base
 
 _NAME_COLUMNS_BY_TABLE = {
-    "accounts": "name",
     "branches": "name",
     "clients": "full_name",
+    "documents": "name",
     "employees": "name",
+    "expense_categories": "name",
+    "expenses": "payee",
     "files": "name",
     "institutions": "name",
+    "investors": "name",
     "loan_products": "name",
     "loans": "account_no",
+    "manual_entries": "description",
+    "other_incomes": "description",
     "payments": "receipt_no",
     "payroll_runs": "month",
+    "sms_templates": "name",
     "staff_users": "name",
+    "tickets": "subject",
 }
 
 # Rows with no name of their own take that of the row which this foreign key refers to.
 _PARENT_COLUMNS_BY_TABLE = {
     "attendance": "employee_id",
     "credit_withdrawals": "loan_id",
+    "follow_ups": "loan_id",
+    "investor_transactions": "investor_id",
     "payslips": "employee_id",
+    "sms_messages": "client_id",
+    "ticket_replies": "ticket_id",
     "waivers": "loan_id",
 }
 

@@ -28,7 +28,10 @@ class AuditValueKind(StrEnum):
     PERCENTAGE = "percentage"
     PHONE = "phone"
     DATE = "date"
+    MONTH = "month"
     INSTANT = "instant"
+    # ISO weekday numbers, separated by commas.
+    WEEKDAYS = "weekdays"
     # One of a fixed set, including true and false, which the app translates.
     CHOICE = "choice"
 

@@ -1,7 +1,9 @@
+import type { QueryOf } from '@/api/types';
 import type { ScreenMap } from '@/navigation/types';
+import { AuditLogScreen } from './screens/AuditLogScreen';
 
 export type AuditRoutes = {
-  AuditLog: { entityId?: string } | undefined;
+  AuditLog: QueryOf<'/audit-log/export'> | undefined;
 };
 
-export const auditScreens: Partial<ScreenMap<AuditRoutes>> = {};
+export const auditScreens: ScreenMap<AuditRoutes> = { AuditLog: AuditLogScreen };
