@@ -5,22 +5,15 @@ from uuid import UUID
 from pydantic import Field
 
 from mizania.core.schemas import ApiModel, Money, Percent
+from mizania.reports.portfolio import RiskBucket
 
 
 class DashboardQuery(ApiModel):
     branch_id: UUID | None = None
 
 
-class LatenessBand(StrEnum):
-    ON_TIME = "on_time"
-    DAYS_1_TO_30 = "1_30"
-    DAYS_31_TO_60 = "31_60"
-    DAYS_61_TO_90 = "61_90"
-    OVER_90_DAYS = "over_90"
-
-
-class PortfolioBand(ApiModel):
-    band: LatenessBand
+class PortfolioBucket(ApiModel):
+    bucket: RiskBucket
     loan_count: int
     principal: Money
     arrears: Money
@@ -74,7 +67,7 @@ class Dashboard(ApiModel):
     month_expenses: Money | None
     month_surplus: Money | None
     due_today: DueToday
-    portfolio_bands: list[PortfolioBand]
+    portfolio_buckets: list[PortfolioBucket]
     attention: list[AttentionItem] = Field(description="Only work that this user may do")
     month_to_close: date | None = Field(description="First day of last month, until it is closed")
     setup: list[SetupItem] = Field(description="Empty once complete, and for non-administrators")

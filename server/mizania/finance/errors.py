@@ -21,7 +21,6 @@ class SameAccountError(InvalidInputError):
 
 class UnbalancedEntryError(InvalidInputError):
     code = "unbalanced_entry"
-    field = "lines"
 
 
 class ControlledAccountError(InvalidInputError):

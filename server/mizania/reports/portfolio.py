@@ -37,13 +37,13 @@ class RiskBucket(StrEnum):
     OVER_90_DAYS = "over_90_days"
 
 
-_MAX_DAYS_LATE = {
+MAX_DAYS_LATE = {
     RiskBucket.CURRENT: 0,
     RiskBucket.DAYS_1_TO_30: 30,
     RiskBucket.DAYS_31_TO_60: 60,
     RiskBucket.DAYS_61_TO_90: 90,
 }
-_PAR30_BUCKETS = {RiskBucket.DAYS_31_TO_60, RiskBucket.DAYS_61_TO_90, RiskBucket.OVER_90_DAYS}
+PAR30_BUCKETS = {RiskBucket.DAYS_31_TO_60, RiskBucket.DAYS_61_TO_90, RiskBucket.OVER_90_DAYS}
 
 
 class RiskBucketSubtotal(Subtotal):
@@ -88,7 +88,7 @@ def compute_portfolio_at_risk(
     buckets = [RiskBucketSubtotal(bucket=item, **dict(subtotals[item])) for item in RiskBucket]
     portfolio = sum_amounts(item.amount for item in buckets)
     late_buckets = [item for item in buckets if item.bucket is not RiskBucket.CURRENT]
-    par30_amount = sum_amounts(item.amount for item in buckets if item.bucket in _PAR30_BUCKETS)
+    par30_amount = sum_amounts(item.amount for item in buckets if item.bucket in PAR30_BUCKETS)
     return PortfolioAtRisk(
         as_of=get_portfolio_date(actor, scope),
         loan_count=sum(item.count for item in buckets),
@@ -152,7 +152,7 @@ def _select_positions(actor: Actor, scope: ReportScope) -> Subquery:
     days_since_due = type_coerce(as_of - oldest_unpaid.c.due_date, Integer)
     days_late = case((days_since_due > Loan.grace_days, days_since_due), else_=0)
     bucket = case(
-        *[(days_late <= limit, item.value) for item, limit in _MAX_DAYS_LATE.items()],
+        *[(days_late <= limit, item.value) for item, limit in MAX_DAYS_LATE.items()],
         else_=RiskBucket.OVER_90_DAYS.value,
     )
     return (

@@ -73,21 +73,21 @@ def test_par30_starts_on_the_31st_day_late(lender, clock, today, expected):
 @pytest.mark.parametrize(
     ("today", "expected"),
     [
-        ("2026-03-13", "on_time"),
-        ("2026-03-14", "1_30"),
-        ("2026-05-09", "31_60"),
-        ("2026-06-08", "61_90"),
-        ("2026-06-09", "over_90"),
+        ("2026-03-13", "current"),
+        ("2026-03-14", "days_1_to_30"),
+        ("2026-05-09", "days_31_to_60"),
+        ("2026-06-08", "days_61_to_90"),
+        ("2026-06-09", "over_90_days"),
     ],
 )
-def test_loan_is_in_the_band_of_its_days_late(lender, clock, today, expected):
+def test_loan_is_in_the_bucket_of_its_days_late(lender, clock, today, expected):
     lender.create_active_loan()
     clock.move_to(today)
     run_daily_job(lender)
 
-    bands = get_dashboard(lender.manager)["portfolioBands"]
+    buckets = get_dashboard(lender.manager)["portfolioBuckets"]
 
-    assert [item["band"] for item in bands if item["loanCount"]] == [expected]
+    assert [item["bucket"] for item in buckets if item["loanCount"]] == [expected]
 
 
 def test_month_figures_cover_this_month_only(lender):
