@@ -25,7 +25,7 @@ export function SmsSheet({ client, loanId, onClose }: SmsSheetProps) {
   const { t } = useTranslation();
   const form = useZodForm(schema, { body: '' });
   const sendSms = useSendClientSms();
-  const isConfigured = useSmsSettings().data?.isConfigured ?? true;
+  const settings = useSmsSettings();
   const sheet = {
     title: t('messaging.sendSms'),
     subtitle: `${client.fullName} · ${formatPhone(client.phone)}`,
@@ -38,7 +38,11 @@ export function SmsSheet({ client, loanId, onClose }: SmsSheetProps) {
     onClose();
   }
 
-  if (!isConfigured) {
+  // The settings are fetched once and then saved, so only the first SMS waits for them.
+  if (settings.isPending) {
+    return null;
+  }
+  if (settings.data?.isConfigured === false) {
     return (
       <Sheet {...sheet}>
         <SmsNotConfiguredNotice />
