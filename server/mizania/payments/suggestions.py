@@ -103,10 +103,10 @@ def _find_client_reasons(
 def _build_payer_phone_conditions(payer_phone: str) -> dict[SuggestionReason, ColumnElement[bool]]:
     if _HASHED_PHONE.fullmatch(payer_phone):
         digest = bytes.fromhex(payer_phone)
-        return {SuggestionReason.PAYER_PHONE: digest == CLIENT_PHONE_DIGEST}
+        return {SuggestionReason.PAYER_PHONE: CLIENT_PHONE_DIGEST.in_([digest])}
     if mask := _MASKED_PHONE.fullmatch(payer_phone.replace(" ", "")):
         condition = and_(
-            mask["suffix"][-PHONE_SUFFIX_LENGTH:] == CLIENT_PHONE_SUFFIX,
+            CLIENT_PHONE_SUFFIX.in_([mask["suffix"][-PHONE_SUFFIX_LENGTH:]]),
             Client.phone.like(f"+254{mask['prefix']}%{mask['suffix']}"),
         )
         return {SuggestionReason.MASKED_PAYER_PHONE: condition}

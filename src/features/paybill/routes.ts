@@ -1,8 +1,16 @@
 import type { ScreenMap } from '@/navigation/types';
+import { HeldReceiptsScreen } from './screens/HeldReceiptsScreen';
+import { PaybillSettingsScreen } from './screens/PaybillSettingsScreen';
+import { UssdSettingsScreen } from './screens/UssdSettingsScreen';
 
 export type PaybillRoutes = {
+  HeldReceipts: undefined;
   PaybillSettings: undefined;
   UssdSettings: undefined;
 };
 
-export const paybillScreens: Partial<ScreenMap<PaybillRoutes>> = {};
+export const paybillScreens: ScreenMap<PaybillRoutes> = {
+  HeldReceipts: HeldReceiptsScreen,
+  PaybillSettings: PaybillSettingsScreen,
+  UssdSettings: UssdSettingsScreen,
+};

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { Schemas } from '@/api/types';
+import { formatMoney } from '@/lib/money';
 import { formatPhone } from '@/lib/phone';
 import type { IconName } from '@/ui';
 
@@ -29,4 +30,9 @@ export function formatPayerPhone(phone: string): string {
 
 export function formatAccountRef(accountRef: string): string {
   return accountRef ? `“${accountRef}”` : t('payments.noAccountTyped');
+}
+
+/** The subtitle of a sheet that acts on a payment. */
+export function describePayment(payment: Payment): string {
+  return `${formatMoney(payment.amount)} · ${getPayerTitle(payment)}`;
 }

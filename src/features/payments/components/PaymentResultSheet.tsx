@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { formatMoney } from '@/lib/money';
 import { Button, Card, Column, Divider, IconTile, KeyValue, Money, Sheet, Text } from '@/ui';
-import { useShareReceipt } from '../useShareReceipt';
+import { ShareReceiptButton } from './ShareReceiptButton';
 import { SplitLines } from './SplitLines';
 
 interface PaymentResultSheetProps {
@@ -12,7 +12,6 @@ interface PaymentResultSheetProps {
 
 export function PaymentResultSheet({ payment, onClose }: PaymentResultSheetProps) {
   const { t } = useTranslation();
-  const shareReceipt = useShareReceipt(payment);
   const { loan, split } = payment;
   return (
     <Sheet
@@ -21,12 +20,7 @@ export function PaymentResultSheet({ payment, onClose }: PaymentResultSheetProps
       onClose={onClose}
       actions={
         <>
-          <Button
-            variant="secondary"
-            icon="share-variant-outline"
-            label={t('payments.actions.share')}
-            onPress={shareReceipt}
-          />
+          <ShareReceiptButton payment={payment} />
           <Button label={t('common.done')} onPress={onClose} />
         </>
       }
