@@ -42,7 +42,7 @@ const schema = z
   })
   .refine(({ source, receiptNo }) => source !== 'mpesa' || receiptNo !== '', {
     path: ['receiptNo'],
-    error: () => translate('errors.receipt_no_required'),
+    error: () => translate('payments.errors.receipt_no_required'),
   });
 
 type Values = z.infer<typeof schema>;
