@@ -35,7 +35,7 @@ export function useCreditProfile(clientId: string) {
 }
 
 export function useLoanPreview(body: Schemas['LoanPreviewInput']) {
-  return api.useQuery('post', '/loans/preview', { body }, { placeholderData: keepPreviousData });
+  return api.useQuery('post', '/loans/preview', { body });
 }
 
 export function useApplyForLoan() {

@@ -1,5 +1,8 @@
 import type { Schemas } from '@/api/types';
 import type { ScreenMap } from '@/navigation/types';
+import { LoanApplicationScreen } from './screens/LoanApplicationScreen';
+import { LoanScreen } from './screens/LoanScreen';
+import { LoansScreen } from './screens/LoansScreen';
 
 export type LoansRoutes = {
   Loans: { state?: Schemas['LoanState']; branchId?: string } | undefined;
@@ -7,4 +10,8 @@ export type LoansRoutes = {
   LoanApplication: { clientId?: string } | undefined;
 };
 
-export const loansScreens: Partial<ScreenMap<LoansRoutes>> = {};
+export const loansScreens: ScreenMap<LoansRoutes> = {
+  Loans: LoansScreen,
+  Loan: LoanScreen,
+  LoanApplication: LoanApplicationScreen,
+};

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useClient } from '@/features/clients/api';
+import { isZero } from '@/lib/money';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { Avatar, MenuRow, Notice, QueryView, RowGroup } from '@/ui';
+import { useCreditProfile } from '../../api';
+
+interface ApplicantCardProps {
+  clientId: string;
+  onChange: () => void;
+}
+
+/** The client, what they may borrow, and why if that is nothing. */
+export function ApplicantCard({ clientId, onChange }: ApplicantCardProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const clientQuery = useClient(clientId);
+  const { data: profile } = useCreditProfile(clientId);
+  const openClient = {
+    label: t('loans.application.openClient'),
+    onPress: () => navigation.push('Client', { clientId }),
+  };
+  return (
+    <>
+      <QueryView query={clientQuery} skeletonRowCount={1}>
+        {client => (
+          <RowGroup>
+            <MenuRow
+              leading={<Avatar name={client.fullName} photoPath={client.photoPath} />}
+              label={client.fullName}
+              description={
+                profile && t('loans.application.canBorrow', { amount: profile.availableLimit })
+              }
+              onPress={onChange}
+            />
+          </RowGroup>
+        )}
+      </QueryView>
+      {profile && !profile.canBorrow && (
+        <Notice tone="danger" message={t('loans.errors.client_cannot_borrow')} />
+      )}
+      {profile?.canBorrow && isZero(profile.creditLimit) && (
+        <Notice tone="warning" message={t('loans.application.noLimit')} action={openClient} />
+      )}
+    </>
+  );
+}
