@@ -1,4 +1,7 @@
 import type { ScreenMap } from '@/navigation/types';
+import { ClientFormScreen } from './screens/ClientFormScreen';
+import { ClientScreen } from './screens/ClientScreen';
+import { ClientsScreen } from './screens/ClientsScreen';
 
 export type ClientsRoutes = {
   Clients: undefined;
@@ -6,4 +9,8 @@ export type ClientsRoutes = {
   ClientForm: { clientId?: string } | undefined;
 };
 
-export const clientsScreens: Partial<ScreenMap<ClientsRoutes>> = {};
+export const clientsScreens: ScreenMap<ClientsRoutes> = {
+  Clients: ClientsScreen,
+  Client: ClientScreen,
+  ClientForm: ClientFormScreen,
+};

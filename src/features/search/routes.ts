@@ -1,7 +1,8 @@
 import type { ScreenMap } from '@/navigation/types';
+import { SearchScreen } from './screens/SearchScreen';
 
 export type SearchRoutes = {
   Search: undefined;
 };
 
-export const searchScreens: Partial<ScreenMap<SearchRoutes>> = {};
+export const searchScreens: ScreenMap<SearchRoutes> = { Search: SearchScreen };
