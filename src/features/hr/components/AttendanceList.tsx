@@ -1,0 +1,119 @@
+import { useTranslation } from 'react-i18next';
+import { useConnectionStatus } from '@/api/connection';
+import type { Schemas } from '@/api/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import {
+  Button,
+  EmptyState,
+  FloatingActions,
+  Notice,
+  RecordList,
+  SectionHeader,
+  showErrorToast,
+  showToast,
+} from '@/ui';
+import { useMarkAttendance } from '../api';
+import type { UnsavedMarks } from '../useUnsavedMarks';
+import { AttendanceCard } from './AttendanceCard';
+
+interface AttendanceListProps {
+  sheet: Schemas['AttendanceSheet'];
+  unsavedMarks: UnsavedMarks;
+}
+
+/** The employees of one working day. */
+export function AttendanceList({ sheet, unsavedMarks }: AttendanceListProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const markAttendance = useMarkAttendance();
+  const isOffline = useConnectionStatus() === 'offline';
+  const rows = sheet.rows.map(row => ({
+    ...row,
+    id: row.employeeId,
+    status: unsavedMarks.getStatus(row),
+  }));
+  const unmarkedRows = rows.filter(row => row.status === null);
+  const changedMarks = unsavedMarks.listChanges(sheet.rows);
+
+  async function saveMarks(marks: Schemas['AttendanceMark'][]) {
+    try {
+      await markAttendance.mutateAsync({ params: { path: { day: sheet.date } }, body: { marks } });
+      unsavedMarks.removeSaved(marks);
+      showToast(t('hr.attendance.saved'));
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  function markRestPresent() {
+    const marks = unmarkedRows.map(
+      ({ employeeId }) => ({ employeeId, status: 'present' }) as const,
+    );
+    void saveMarks([...changedMarks, ...marks]);
+  }
+
+  return (
+    <>
+      <RecordList
+        items={rows}
+        header={
+          rows.length > 0 && (
+            <>
+              {rows.some(row => row.locked) && <Notice message={t('hr.attendance.locked')} />}
+              <SectionHeader
+                title={t('hr.employeeCount', { count: rows.length })}
+                detail={
+                  unmarkedRows.length > 0
+                    ? t('hr.attendance.unmarkedCount', { count: unmarkedRows.length })
+                    : t('hr.attendance.complete')
+                }
+              />
+            </>
+          )
+        }
+        renderItem={row => (
+          <AttendanceCard
+            row={row}
+            onChange={status => unsavedMarks.setStatus(row.employeeId, status)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="badge-account-outline"
+            title={t('hr.attendance.emptyTitle')}
+            message={t('hr.attendance.emptyMessage')}
+            action={{
+              label: t('hr.employees.add'),
+              icon: 'plus',
+              onPress: () => navigation.navigate('EmployeeForm'),
+            }}
+          />
+        }
+      />
+      <FloatingActions>
+        {unmarkedRows.length > 0 && (
+          <Button
+            variant={changedMarks.length > 0 ? 'secondary' : 'primary'}
+            icon="check-all"
+            label={t(
+              unmarkedRows.length === rows.length
+                ? 'hr.attendance.allPresent'
+                : 'hr.attendance.restPresent',
+            )}
+            isLoading={markAttendance.isPending}
+            isDisabled={isOffline}
+            onPress={markRestPresent}
+          />
+        )}
+        {changedMarks.length > 0 && (
+          <Button
+            label={t('hr.attendance.saveChanges', { count: changedMarks.length })}
+            isLoading={markAttendance.isPending}
+            isDisabled={isOffline}
+            onPress={() => saveMarks(changedMarks)}
+          />
+        )}
+      </FloatingActions>
+    </>
+  );
+}

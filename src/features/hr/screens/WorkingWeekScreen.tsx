@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { useWorkingWeek } from '../api';
+import { QueryScreen } from '../components/QueryScreen';
+import { WorkingWeekForm } from '../components/WorkingWeekForm';
+
+export function WorkingWeekScreen() {
+  const { t } = useTranslation();
+  const query = useWorkingWeek();
+  return (
+    <QueryScreen title={t('hr.workingWeek.title')} query={query}>
+      {workingWeek => <WorkingWeekForm workingWeek={workingWeek} />}
+    </QueryScreen>
+  );
+}
