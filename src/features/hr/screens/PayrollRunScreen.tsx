@@ -61,7 +61,7 @@ export function PayrollRunScreen({ route }: RouteProps<'PayrollRun'>) {
               <EmptyState
                 icon="badge-account-outline"
                 title={t('hr.payroll.noEmployeesTitle')}
-                message={t('errors.empty_payroll')}
+                message={t('hr.errors.empty_payroll')}
               />
             )}
           </>

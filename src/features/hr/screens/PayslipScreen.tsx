@@ -84,7 +84,7 @@ function PayslipBody({ run, employeeId }: PayslipBodyProps) {
       {payslip.net.startsWith('-') && (
         <Notice
           tone="danger"
-          message={t('errors.negative_net_pay', { name: payslip.employeeName })}
+          message={t('hr.errors.negative_net_pay', { name: payslip.employeeName })}
         />
       )}
       <RecordCard
