@@ -1,7 +1,8 @@
 import type { ScreenMap } from '@/navigation/types';
+import { DocumentsScreen } from './screens/DocumentsScreen';
 
 export type DocumentsRoutes = {
   Documents: undefined;
 };
 
-export const documentsScreens: Partial<ScreenMap<DocumentsRoutes>> = {};
+export const documentsScreens: ScreenMap<DocumentsRoutes> = { Documents: DocumentsScreen };
