@@ -19,6 +19,7 @@ import mizania.messaging.models
 import mizania.paybill.models
 import mizania.payments.models
 import mizania.support.models
+import mizania.sync.models
 import mizania.ussd.models
 from mizania.core.models import Base
 

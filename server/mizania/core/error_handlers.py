@@ -1,7 +1,7 @@
 """Converts exceptions to the API's one error body."""
 
 import logging
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from decimal import Decimal
 from http import HTTPStatus
 from typing import Any
@@ -42,14 +42,26 @@ class ErrorBody(ApiModel):
     details: dict[str, str] = Field(default={}, description="Values for the translated message")
 
 
-def build_error_response(error: DomainError) -> Response:
-    body = ErrorBody(
+def describe_domain_error(error: DomainError) -> ErrorBody:
+    return ErrorBody(
         code=error.code,
         message=str(error),
         field_errors={error.field: error.code} if error.field else {},
         details={to_camel(name): _format_detail(value) for name, value in error.details.items()},
     )
-    return _build_response(error.status_code, body)
+
+
+def describe_validation_failures(failures: Iterable[Mapping[str, Any]]) -> ErrorBody:
+    failures_by_field = {_get_field_name(failure): failure for failure in failures}
+    return ErrorBody(
+        code=InvalidInputError.code,
+        message="; ".join(f"{name}: {item['msg']}" for name, item in failures_by_field.items()),
+        field_errors={name: failure["type"] for name, failure in failures_by_field.items()},
+    )
+
+
+def build_error_response(error: DomainError) -> Response:
+    return _build_response(error.status_code, describe_domain_error(error))
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -63,12 +75,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> Response:
-        failures = {_get_field_name(failure): failure for failure in error.errors()}
-        body = ErrorBody(
-            code=InvalidInputError.code,
-            message="; ".join(f"{name}: {failure['msg']}" for name, failure in failures.items()),
-            field_errors={name: failure["type"] for name, failure in failures.items()},
-        )
+        body = describe_validation_failures(error.errors())
         return _build_response(InvalidInputError.status_code, body)
 
     @app.exception_handler(HTTPException)
@@ -95,5 +102,6 @@ def _format_detail(value: object) -> str:
 
 
 def _get_field_name(failure: Mapping[str, Any]) -> str:
-    source, *path = failure["loc"]
-    return ".".join(str(part) for part in path or [source])
+    first, *rest = failure["loc"] or ["body"]
+    path = rest if rest and first in ("body", "query", "path") else [first, *rest]
+    return ".".join(str(part) for part in path)
