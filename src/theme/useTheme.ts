@@ -1,10 +1,15 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { usePreferences } from '@/lib/preferences';
 import { darkTheme, lightTheme, type Theme } from './themes';
 
+// One subscription serves every component, so that all of them change in the same render.
+const useSystemScheme = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ colorScheme }));
+
 export function useTheme(): Theme {
   const appearance = usePreferences(preferences => preferences.appearance);
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemScheme(state => state.colorScheme);
   return (appearance === 'system' ? systemScheme : appearance) === 'dark' ? darkTheme : lightTheme;
 }
 
