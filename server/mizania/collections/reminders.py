@@ -13,7 +13,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only
 
 from mizania.collections.models import LatestReminder, ReminderRule
 from mizania.collections.reminder_rules import get_reminder_rule
@@ -24,6 +24,8 @@ from mizania.loans.position import OPEN_STATES, InstallmentStatus
 from mizania.messaging.models import SmsEvent
 from mizania.messaging.outbox import LoanNotice, queue_template_messages
 from mizania.messaging.placeholders import LoanFigures
+
+_LOAN_COLUMNS = (Loan.client_id, Loan.account_no, Loan.grace_days, Loan.balance, Loan.arrears)
 
 
 @dataclass(frozen=True, slots=True)
@@ -54,6 +56,7 @@ def queue_reminders(session: Session, actor: Actor, loan_ids: Sequence[UUID]) ->
     unpaid_installments = session.execute(
         select(Loan, Installment)
         .join(Loan.installments)
+        .options(load_only(*_LOAN_COLUMNS))
         .where(
             Loan.id.in_(loan_ids),
             Loan.state.in_(OPEN_STATES),
