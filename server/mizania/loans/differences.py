@@ -9,9 +9,19 @@ from mizania.loans.stored_history import AllocationKey, StoredLoan
 
 def find_loan_differences(loan: Loan, position: LoanPosition) -> dict[str, object]:
     """Return the replayed value of each column of `loan` that holds another."""
+    return _keep_differences(loan, get_loan_values(position))
+
+
+def find_installment_differences(
+    installment: Installment, position: InstallmentPosition
+) -> dict[str, object]:
+    return _keep_differences(installment, get_installment_values(position))
+
+
+def get_loan_values(position: LoanPosition) -> dict[str, object]:
     unpaid = position.collectible_installments
     next_due = next((item for item in unpaid if item.status is InstallmentStatus.DUE), None)
-    expected = {
+    return {
         "state": position.state,
         "balance": position.balance,
         "principal_outstanding": position.principal_outstanding,
@@ -23,14 +33,11 @@ def find_loan_differences(loan: Loan, position: LoanPosition) -> dict[str, objec
         "next_due_date": next_due.scheduled.due_date if next_due else None,
         "next_due_amount": next_due.unpaid if next_due else ZERO,
     }
-    return _keep_differences(loan, expected)
 
 
-def find_installment_differences(
-    installment: Installment, position: InstallmentPosition
-) -> dict[str, object]:
+def get_installment_values(position: InstallmentPosition) -> dict[str, object]:
     penalty = position.penalty_charged - position.penalty_waived
-    expected = {
+    return {
         "penalty": penalty,
         "penalty_waived": position.penalty_waived,
         "penalty_paid": position.penalty_paid,
@@ -38,7 +45,6 @@ def find_installment_differences(
         "status": position.status,
         "settled_on": position.settled_on,
     }
-    return _keep_differences(installment, expected)
 
 
 def find_unposted_splits(stored: StoredLoan, position: LoanPosition) -> dict[AllocationKey, Split]:

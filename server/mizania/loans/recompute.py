@@ -9,6 +9,7 @@ from datetime import date
 
 from sqlalchemy import insert
 from sqlalchemy.orm import Session
+from sqlalchemy.orm.attributes import flag_modified
 
 from mizania.audit.recording import Change, log_changes
 from mizania.core.actor import Actor
@@ -17,9 +18,9 @@ from mizania.ledger.models import AccountKey
 from mizania.ledger.periods import OpenPeriod
 from mizania.ledger.posting import NewEntry, post_entries
 from mizania.loans.differences import (
-    find_installment_differences,
-    find_loan_differences,
     find_unposted_splits,
+    get_installment_values,
+    get_loan_values,
 )
 from mizania.loans.models import Allocation, Loan
 from mizania.loans.position import LoanPosition, LoanState, Split
@@ -73,15 +74,17 @@ def publish_loan_states(session: Session, loans: Sequence[Loan]) -> None:
 
 
 def _store_position(stored: StoredLoan, position: LoanPosition, today: date) -> None:
-    stored.loan.replayed_on = today
-    _assign_values(stored.loan, find_loan_differences(stored.loan, position))
+    _store_values(stored.loan, {**get_loan_values(position), "replayed_on": today})
     for row, replayed in zip(stored.installments, position.installments, strict=True):
-        _assign_values(row, find_installment_differences(row, replayed))
+        _store_values(row, get_installment_values(replayed))
 
 
-def _assign_values(record: object, values: Mapping[str, object]) -> None:
-    for name, value in values.items():
-        setattr(record, name, value)
+def _store_values(record: object, values: Mapping[str, object]) -> None:
+    """Write all `values` if any differs. SQLAlchemy batches only updates of the same columns."""
+    if any(getattr(record, name) != value for name, value in values.items()):
+        for name, value in values.items():
+            setattr(record, name, value)
+            flag_modified(record, name)
 
 
 def _build_entry(loan: Loan, key: AllocationKey, split: Split, posting_date: date) -> NewEntry:

@@ -1,7 +1,13 @@
 from datetime import date
 
+from sqlalchemy import event
+
+from mizania.core.scope import lock_in_scope
 from mizania.ledger.models import AccountKey
+from mizania.ledger.periods import get_open_period
+from mizania.loans.models import Loan
 from mizania.loans.position import LoanState
+from mizania.loans.recompute import recompute_loans
 from tests.support.loans import create_overpaid_loan, post_reversal, refresh_loan, sum_loan_journal
 
 
@@ -110,3 +116,19 @@ def test_repeated_run_posts_nothing(lender, clock):
     refresh_loan(lender, loan)
 
     assert sum_loan_journal(lender, loan) == journal_before
+
+
+def test_batch_updates_its_loans_in_one_statement(lender, clock):
+    loans = [lender.create_active_loan(disbursed_on=day) for day in ("2026-01-01", "2026-02-10")]
+    clock.move_to("2026-02-11")
+    actor = lender.system_actor
+    statements = []
+
+    with lender.begin() as session:
+        loans = [lock_in_scope(session, actor, Loan, loan.id) for loan in loans]
+        event.listen(
+            session.connection(), "before_cursor_execute", lambda *call: statements.append(call[2])
+        )
+        recompute_loans(session, actor, get_open_period(session, actor), loans)
+
+    assert sum(statement.startswith("UPDATE loans") for statement in statements) == 1

@@ -15,7 +15,7 @@ import {
 } from '@/ui';
 import { spacing } from '@/theme';
 import { useLoans } from '../api';
-import { describeStanding, isOwed } from '../descriptions';
+import { describeStanding } from '../descriptions';
 
 export function ClientLoansSection({ clientId }: { clientId: string }) {
   const { t } = useTranslation();
@@ -54,7 +54,7 @@ function ClientLoanRow({ loan }: { loan: Schemas['LoanSummary'] }) {
         </Column>
         <StateBadge state={loan.state} />
       </Row>
-      {isOwed(loan) && (
+      {(isOverdue || loan.state === 'active') && (
         <>
           <ProgressBar
             ratio={loan.repaidPct / 100}

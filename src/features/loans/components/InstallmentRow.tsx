@@ -18,7 +18,6 @@ export function PlannedInstallmentRow({
       leading={<InstallmentNumber no={installment.no} tone="muted" />}
       label={formatDate(installment.dueDate)}
       description={t('loans.schedule.breakdown', {
-        principal: formatAmount(installment.principalDue),
         interest: formatAmount(installment.interestDue),
       })}
       accessory={<Money amount={installment.amount} />}

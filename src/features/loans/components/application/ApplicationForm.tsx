@@ -77,6 +77,12 @@ export function ApplicationForm(props: ApplicationFormProps) {
           />
         </Row>
       </Field>
+      <TextField
+        control={form.control}
+        name="purpose"
+        label={t('loans.application.purpose')}
+        placeholder={t('loans.application.purposeExample')}
+      />
       <AmountField
         control={form.control}
         name="principal"
@@ -91,12 +97,6 @@ export function ApplicationForm(props: ApplicationFormProps) {
         suffix={t(`loans.application.termUnit.${product.period}`)}
         hint={describeTermRange(product)}
         inputMode="numeric"
-      />
-      <TextField
-        control={form.control}
-        name="purpose"
-        label={t('loans.application.purpose')}
-        placeholder={t('loans.application.purposeExample')}
       />
       <LivePreview form={form} schema={schema} product={product} />
     </FormScreen>

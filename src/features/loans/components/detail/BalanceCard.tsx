@@ -86,7 +86,9 @@ function RepaymentProgress({ loan }: LoanProps) {
   const { t } = useTranslation();
   return (
     <Column gap="sm">
-      <ProgressBar ratio={loan.repaidPct / 100} label={t('loans.overview.repaid')} />
+      {loan.state !== 'written_off' && (
+        <ProgressBar ratio={loan.repaidPct / 100} label={t('loans.overview.repaid')} />
+      )}
       <Row wraps gap="xs" justify="space-between">
         <Text isTabular variant="secondary" color="muted">
           {t('loans.overview.paidSoFar', { amount: loan.amountPaid })}

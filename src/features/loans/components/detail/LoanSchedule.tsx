@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { formatDate } from '@/lib/dates';
 import { isZero } from '@/lib/money';
-import { Column, getStateTone, MenuRow, Money, Notice, RowGroup, StateBadge } from '@/ui';
+import { Column, getStateTone, MenuRow, Money, Notice, RowGroup, Section, StateBadge } from '@/ui';
 import { InstallmentNumber, PlannedInstallmentRow } from '../InstallmentRow';
 import { InstallmentSheet } from './InstallmentSheet';
 
@@ -27,7 +27,13 @@ export function LoanSchedule({ loan }: { loan: Schemas['LoanDetail'] }) {
     );
   }
   return (
-    <>
+    <Section
+      title={t('loans.schedule.paidCount', {
+        paid: loan.paidInstallmentCount,
+        total: loan.termCount,
+      })}
+      detail={t('loans.list.left', { amount: loan.balance })}
+    >
       <RowGroup>
         {loan.installments.map(installment => (
           <ScheduleRow
@@ -41,7 +47,7 @@ export function LoanSchedule({ loan }: { loan: Schemas['LoanDetail'] }) {
       {selected && (
         <InstallmentSheet loan={loan} installment={selected} onClose={() => setSelectedNo(null)} />
       )}
-    </>
+    </Section>
   );
 }
 
