@@ -3,7 +3,7 @@
 import hmac
 from functools import cache
 
-from passlib.context import CryptContext  # type: ignore[import-untyped]
+from passlib.context import CryptContext
 
 from mizania.core.settings import Settings
 

@@ -21,6 +21,7 @@ export const iconsByEntity: Record<keyof typeof strings.entities, IconName> = {
   payroll_run: 'account-cash-outline',
   payslip: 'account-cash-outline',
   document: 'file-document-outline',
+  file: 'paperclip',
   sms_batch: 'message-text-outline',
   sms_template: 'message-text-outline',
   ticket: 'lifebuoy',

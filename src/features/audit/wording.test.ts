@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import i18next from 'i18next';
-import { describeAction, describeField, describeValue } from './wording';
+import { describeAction, describeField, describeValue, summarizeChanges } from './wording';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../../server/mizania');
 const ACTION_PATTERN = /(?:action ?= ?|Change\(\s*)"(\w+\.\w+)"/g;
@@ -43,4 +43,20 @@ test.each([
 
 test.each(['$t(common.save)', 'constructor'])('the typed text %p is shown unchanged', text => {
   expect(describeValue('choice', text)).toBe(text);
+});
+
+test('the summary of a new record with many fields is its amount', () => {
+  const changes = [
+    { field: 'amount', kind: 'money', oldValue: null, newValue: '3000.00' },
+    { field: 'date', kind: 'date', oldValue: null, newValue: '2026-03-10' },
+    { field: 'payee', kind: 'text', oldValue: null, newValue: 'Landlord' },
+  ];
+
+  expect(summarizeChanges(changes)).toEqual(['Amount: KES\u00a03,000']);
+});
+
+test('the summary of a cleared field shows what it held', () => {
+  const changes = [{ field: 'occupation', kind: 'text', oldValue: 'Tailor', newValue: null }];
+
+  expect(summarizeChanges(changes)).toEqual(['Occupation: Tailor → None']);
 });

@@ -5,6 +5,9 @@ import { formatDate, formatInstant, formatMonth } from '@/lib/dates';
 import { formatMoney, formatPercent } from '@/lib/money';
 import { formatPhone } from '@/lib/phone';
 
+const MAX_SUMMARY_LINES = 2;
+const HEADLINE_FIELDS = ['amount', 'principal', 'net'];
+
 const formattersByKind: Record<Schemas['AuditValueKind'], (value: string) => string> = {
   text: value => value,
   money: formatMoney,
@@ -27,6 +30,21 @@ export function describeField(field: string): string {
 
 export function describeValue(kind: Schemas['AuditValueKind'], value: string | null): string {
   return value === null ? t('common.none') : formattersByKind[kind](value);
+}
+
+/** A few lines for a list row. Of many changes, only amounts and replaced values qualify. */
+export function summarizeChanges(changes: Schemas['AuditFieldChange'][]): string[] {
+  const isShort = changes.length <= MAX_SUMMARY_LINES;
+  return changes
+    .filter(
+      ({ field, oldValue, newValue }) =>
+        isShort || HEADLINE_FIELDS.includes(field) || (oldValue && newValue),
+    )
+    .slice(0, MAX_SUMMARY_LINES)
+    .map(({ field, kind, oldValue, newValue }) => {
+      const values = oldValue ? [oldValue, newValue] : [newValue];
+      return `${describeField(field)}: ${values.map(value => describeValue(kind, value)).join(' → ')}`;
+    });
 }
 
 /** Not looked up as a translation key, because some choice fields also hold typed text. */

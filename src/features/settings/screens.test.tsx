@@ -13,14 +13,14 @@ function listButtonNames(...names: string[]) {
 describe('More', () => {
   test('lists only what the permissions allow', async () => {
     renderScreen('More', undefined, { currentUser: hrOfficer });
-    await screen.findByText('Support');
+    await screen.findByText('Help and support');
 
     expect(listButtonNames('Documents', 'Finance', 'Audit log', 'Loans')).toEqual(['Documents']);
   });
 
   test('leaves out the screens that are tabs of the role', async () => {
     renderScreen('More');
-    await screen.findByText('Support');
+    await screen.findByText('Help and support');
 
     expect(listButtonNames('Loans', 'Payroll')).toEqual(['Payroll']);
   });

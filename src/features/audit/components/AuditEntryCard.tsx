@@ -3,9 +3,7 @@ import type { Schemas } from '@/api/types';
 import { formatTime } from '@/lib/dates';
 import { Card, Column, IconTile, Row, Text } from '@/ui';
 import { getEntityIcon } from '../entities';
-import { describeAction, describeField, describeValue } from '../wording';
-
-const MAX_PREVIEWED_CHANGES = 2;
+import { describeAction, summarizeChanges } from '../wording';
 
 interface AuditEntryCardProps {
   entry: Schemas['AuditEntry'];
@@ -15,7 +13,6 @@ interface AuditEntryCardProps {
 export function AuditEntryCard({ entry, onPress }: AuditEntryCardProps) {
   const { t } = useTranslation();
   const userName = entry.userName ?? t('audit.system');
-  const replacements = entry.changes.filter(change => change.oldValue && change.newValue);
   return (
     <Card onPress={onPress}>
       <Row align="flex-start">
@@ -32,13 +29,11 @@ export function AuditEntryCard({ entry, onPress }: AuditEntryCardProps) {
           <Text variant="secondary" color="muted" numberOfLines={2}>
             {[entry.recordName, t('audit.byUser', { name: userName })].filter(Boolean).join(' · ')}
           </Text>
-          {replacements
-            .slice(0, MAX_PREVIEWED_CHANGES)
-            .map(({ field, kind, oldValue, newValue }) => (
-              <Text key={field} variant="secondary" numberOfLines={2}>
-                {`${describeField(field)}: ${describeValue(kind, oldValue)} → ${describeValue(kind, newValue)}`}
-              </Text>
-            ))}
+          {summarizeChanges(entry.changes).map(line => (
+            <Text key={line} variant="secondary" numberOfLines={2}>
+              {line}
+            </Text>
+          ))}
         </Column>
       </Row>
     </Card>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/api/types';
 import { emailSchema, requireText } from '@/lib/validation';
-import { ChoiceField, EmailField, FormScreen, SectionHeader, TextField, useZodForm } from '@/ui';
+import { ChoiceField, EmailField, FormScreen, Text, TextField, useZodForm } from '@/ui';
 import { useCreateInstitution } from '../api';
 import { NewPasswordField } from '../components/NewPasswordField';
 import { newPasswordSchema } from '../validation';
@@ -33,7 +33,7 @@ export function CreateInstitutionScreen() {
     name: '',
     country: 'KE',
     currency: currenciesByCountry.KE,
-    branchName: '',
+    branchName: t('auth.institution.defaultBranchName'),
     adminName: '',
     email: '',
     password: '',
@@ -49,7 +49,9 @@ export function CreateInstitutionScreen() {
       form={form}
       onSubmit={body => createInstitution.mutateAsync({ body })}
     >
-      <SectionHeader title={t('auth.institution.section')} />
+      <Text role="heading" variant="heading">
+        {t('auth.institution.section')}
+      </Text>
       <TextField
         control={control}
         name="name"
@@ -73,10 +75,11 @@ export function CreateInstitutionScreen() {
         control={control}
         name="branchName"
         label={t('auth.institution.branchName')}
-        placeholder={t('auth.institution.branchPlaceholder')}
         autoCapitalize="words"
       />
-      <SectionHeader title={t('auth.institution.adminSection')} />
+      <Text role="heading" variant="heading">
+        {t('auth.institution.adminSection')}
+      </Text>
       <TextField
         control={control}
         name="adminName"

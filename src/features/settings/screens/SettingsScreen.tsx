@@ -37,8 +37,12 @@ export function SettingsScreen() {
             </Field>
           </Card>
         </Section>
-        <LinkSection title={t('settings.sections.institution')} links={institutionLinks} />
-        <LinkSection title={t('settings.sections.lending')} links={lendingSetupLinks} tone="info" />
+        <LinkSection
+          title={t('settings.sections.institution')}
+          links={institutionLinks}
+          tone="info"
+        />
+        <LinkSection title={t('settings.sections.lending')} links={lendingSetupLinks} />
         <LinkSection title={t('settings.sections.account')} links={accountLinks} tone="muted" />
         <Text variant="caption" color="muted" align="center">
           {`Mizania ${version} · ${serverUrl.replace('https://', '')}`}
