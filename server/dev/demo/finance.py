@@ -8,8 +8,11 @@ from dateutil.relativedelta import relativedelta
 
 from dev.demo.context import DemoContext
 from dev.demo.funding import list_months, seed_funding, travel_to_day
+from dev.demo.hr import PAID_MONTH_COUNT
 from mizania.core.actor import Role
+from mizania.core.money import apply_percentage, round_to_unit
 from mizania.core.scope import select_in_scope
+from mizania.finance.categories import create_category
 from mizania.finance.expenses import record_expense, void_expense
 from mizania.finance.income import record_other_income
 from mizania.finance.manual_entries import record_manual_entry
@@ -18,11 +21,13 @@ from mizania.finance.months import close_month
 from mizania.finance.schemas.books import ManualEntryInput, ManualLineInput
 from mizania.finance.schemas.expenses import ExpenseInput
 from mizania.finance.schemas.income import OtherIncomeInput
-from mizania.ledger.balances import get_account_balance
+from mizania.ledger.balances import get_account_balance, get_operating_result
 from mizania.ledger.chart import get_account_id
 from mizania.ledger.models import AccountKey, CashAccount, EntrySide
+from mizania.ledger.schemas import LedgerFilter
 
 DEDUCTIONS_DUE_DAY = 9
+COMMISSION_PCT = Decimal(45)
 
 
 class MonthlyCost(NamedTuple):
@@ -50,6 +55,7 @@ _MONTHLY_COSTS = [
 def seed_finance(demo: DemoContext) -> None:
     """Runs after every other step that moves money, since it funds them and closes months."""
     _record_running_costs(demo)
+    _record_commissions(demo)
     _record_other_income(demo)
     _remit_deductions(demo)
     seed_funding(demo)
@@ -85,6 +91,29 @@ def _record_running_costs(demo: DemoContext) -> None:
             record_cost(cost, day)
     duplicate = record_cost(_MONTHLY_COSTS[0], demo.today.replace(day=1))
     void_expense(demo.session, actor, expense_id=duplicate.id, reason="Entered twice.")
+
+
+def _record_commissions(demo: DemoContext) -> None:
+    """Before it had a payroll, the institution paid its field agents a share of its income."""
+    actor = demo.actors[Role.ACCOUNTANT]
+    category = create_category(demo.session, demo.actors[Role.ADMIN], name="Agent commissions")
+    for month in list_months(demo)[: -PAID_MONTH_COUNT - 1]:
+        last_day = month + relativedelta(day=31)
+        for branch in demo.branches:
+            query = LedgerFilter(from_date=month, to_date=last_day, branch_id=branch.id)
+            income = get_operating_result(demo.session, actor, query=query).income
+            if income <= 0:
+                continue
+            values = ExpenseInput(
+                branch_id=branch.id,
+                category_id=category.id,
+                amount=round_to_unit(apply_percentage(income, COMMISSION_PCT)),
+                date=last_day,
+                payee=f"{branch.name} field agents",
+                paid_from=CashAccount.MPESA,
+            )
+            with travel_to_day(demo, last_day):
+                record_expense(demo.session, actor, values=values)
 
 
 def _record_other_income(demo: DemoContext) -> None:

@@ -83,7 +83,7 @@ def _claim_receipt(session: Session, actor: Actor, path: str) -> None:
         path,
         field="receiptPath",
         permission=Permission.MANAGE_FINANCE,
-        branch_id=None,
+        images_only=True,
     )
 
 

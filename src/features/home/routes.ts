@@ -1,7 +1,8 @@
 import type { ScreenMap } from '@/navigation/types';
+import { HomeScreen } from './screens/HomeScreen';
 
 export type HomeRoutes = {
   Home: undefined;
 };
 
-export const homeScreens: Partial<ScreenMap<HomeRoutes>> = {};
+export const homeScreens: ScreenMap<HomeRoutes> = { Home: HomeScreen };

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { ReasonSheet, showToast } from '@/ui';
+import { useVoidRecord, type VoidableKind } from '../api';
+
+interface VoidSheetProps {
+  kind: VoidableKind;
+  recordId: string;
+  amount: string;
+  description: string;
+  onClose: () => void;
+}
+
+export function VoidSheet({ kind, recordId, amount, description, onClose }: VoidSheetProps) {
+  const { t } = useTranslation();
+  const mutation = useVoidRecord(kind, recordId);
+
+  async function voidRecord(reason: string) {
+    await mutation.mutateAsync(reason);
+    showToast(t('finance.void.done'));
+  }
+
+  return (
+    <ReasonSheet
+      isDestructive
+      title={t('finance.void.title')}
+      subtitle={description}
+      message={t('finance.void.message')}
+      confirmLabel={t('finance.void.confirm', { amount })}
+      onConfirm={voidRecord}
+      onClose={onClose}
+    />
+  );
+}
