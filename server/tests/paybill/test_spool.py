@@ -1,5 +1,4 @@
 import json
-from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from fastapi.testclient import TestClient
@@ -20,6 +19,7 @@ from tests.support.paybill import (
     list_held_receipts,
     list_payments,
 )
+from tests.support.threads import run_concurrently
 from tests.support.waiting import wait_until
 
 
@@ -113,8 +113,7 @@ def test_concurrent_transactions_store_each_receipt_once(lender, spool, session_
     references = [loan.account_no, "unknown"] * 10
     callbacks = [spool_receipt(spool, lender, reference, 100) for reference in references]
 
-    with ThreadPoolExecutor() as executor:
-        list(executor.map(lambda _: store_callbacks(session_factory, callbacks), range(4)))
+    run_concurrently([lambda: store_callbacks(session_factory, callbacks)] * 4)
 
     assert len(list_payments(lender)) == 20
     assert lender.reload(loan).balance == 14_600

@@ -1,8 +1,9 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import date
+from functools import partial
 
 from mizania.ledger.models import AccountKey
 from tests.support.paybill import ingest_receipt
+from tests.support.threads import run_concurrently
 
 
 def assign(user, payment, loan):
@@ -61,10 +62,8 @@ def test_receipt_stays_in_mpesa_until_a_later_disbursement(lender, clock):
 def test_receipt_assigned_twice_concurrently_pays_one_loan(lender):
     loans = [lender.create_active_loan(), lender.create_active_loan()]
     payment = ingest_receipt(lender, "unknown")
-    accountant = lender.accountant
 
-    with ThreadPoolExecutor() as executor:
-        responses = list(executor.map(lambda loan: assign(accountant, payment, loan), loans))
+    responses = run_concurrently([partial(assign, lender.admin, payment, loan) for loan in loans])
 
     assert sorted(response.status_code for response in responses) == [200, 409]
     assert sorted(lender.reload(loan).balance for loan in loans) == [10_400, 15_600]

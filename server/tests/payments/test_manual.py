@@ -1,11 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
-
 from sqlalchemy import select
 
 from mizania.core.clock import get_now
 from mizania.ledger.models import AccountKey
 from mizania.messaging.models import SmsEvent, SmsMessage
 from tests.support.paybill import list_payments, send_receipt
+from tests.support.threads import run_concurrently
 
 
 def post_payment(lender, loan, *, headers=None, **values):
@@ -98,8 +97,7 @@ def test_concurrent_requests_with_one_idempotency_key_create_one_payment(lender)
     loan = lender.create_active_loan()
     values = {"headers": {"Idempotency-Key": "one-tap"}, "paidAt": get_now().isoformat()}
 
-    with ThreadPoolExecutor() as executor:
-        responses = list(executor.map(lambda _: post_payment(lender, loan, **values), range(5)))
+    responses = run_concurrently([lambda: post_payment(lender, loan, **values)] * 5)
 
     assert [response.status_code for response in responses] == [201] * 5
     assert len(list_payments(lender)) == 1
