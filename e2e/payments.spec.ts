@@ -51,7 +51,7 @@ test('a suggested loan is assigned in two taps', async ({ app, lender }) => {
   await sendReceipt(lender, { BillRefNumber: loan.accountNo.replace('LN', 'LM') });
   await app.open(lender.admin);
   await app.navigate('Payments');
-  await app.press(/AMINA/);
+  await app.press(/Amina/);
 
   await app.press(/Similar account number/);
   await app.press(/^Assign KES.5,200/);

@@ -34,7 +34,11 @@ async function openResult(app, user) {
   const { id } = await user.getFirst('/payments?matchState=matched&source=cash');
   const json = await user.get(`/payments/${id}`);
   const headers = { 'Access-Control-Allow-Origin': '*' };
-  await app.page.route('**/payments', route => route.fulfill({ status: 201, json, headers }));
+  await app.page.route('**/payments', route =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ status: 201, json, headers })
+      : route.continue(),
+  );
   await openInbox(app);
 }
 

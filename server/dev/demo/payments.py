@@ -16,6 +16,7 @@ from mizania.loans.models import Loan, Payment
 from mizania.loans.position import LoanState
 from mizania.paybill.held import hold_callbacks
 from mizania.paybill.models import HoldReason
+from mizania.paybill.settings import set_paybill_number
 from mizania.paybill.spool import Callback
 from mizania.payments.ingestion import Receipt, ingest_receipts
 from mizania.payments.reversal import refund_payment, reverse_payment
@@ -29,6 +30,7 @@ def seed_payments(demo: DemoContext) -> None:
     _seed_unmatched_receipts(demo, *loans[:3])
     _seed_corrections(demo, loans[3])
     _seed_held_receipt(demo, loans[4])
+    set_paybill_number(demo.session, admin, paybill="600123")
     set_ussd_enabled(demo.session, admin, enabled=True)
 
 

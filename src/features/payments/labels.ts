@@ -21,7 +21,14 @@ export function getSourceName(source: Schemas['PaymentSource']): string {
 
 /** The loan's client, or else the name that M-PESA sent. */
 export function getPayerTitle(payment: Payment): string {
-  return payment.loan?.clientName ?? (payment.payerName || t('payments.unknownPayer'));
+  return (
+    payment.loan?.clientName ?? (formatPayerName(payment.payerName) || t('payments.unknownPayer'))
+  );
+}
+
+/** M-PESA sends names in capitals. */
+function formatPayerName(name: string): string {
+  return name.replace(/[^\s-]+/g, word => word.charAt(0) + word.slice(1).toLowerCase());
 }
 
 export function formatPayerPhone(phone: string): string {
