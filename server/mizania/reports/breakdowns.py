@@ -28,11 +28,6 @@ class MethodSubtotal(Subtotal):
     method: CashAccount
 
 
-class NamedSubtotal(Subtotal):
-    # None for receipts that no user recorded.
-    name: str | None
-
-
 def sum_by_key(
     groups: Iterable[tuple[KeyT, int, Decimal]], *, required_keys: Iterable[KeyT] = ()
 ) -> dict[KeyT, Subtotal]:

@@ -16,7 +16,7 @@ from mizania.loans.models import MatchState, Payment, PaymentSource
 from mizania.reports.breakdowns import (
     DaySubtotal,
     MethodSubtotal,
-    NamedSubtotal,
+    Subtotal,
     sum_by_day,
     sum_by_key,
     sum_by_method,
@@ -24,12 +24,17 @@ from mizania.reports.breakdowns import (
 from mizania.reports.scope import ReportScope
 
 
+class UserSubtotal(Subtotal):
+    # None for Paybill receipts, which no user records.
+    name: str | None
+
+
 class CollectionsReport(ApiModel):
     payment_count: int
     total: Money
     by_day: list[DaySubtotal]
     by_method: list[MethodSubtotal]
-    by_user: list[NamedSubtotal]
+    by_user: list[UserSubtotal]
 
 
 def compute_collections(session: Session, actor: Actor, scope: ReportScope) -> CollectionsReport:
@@ -59,7 +64,7 @@ def compute_collections(session: Session, actor: Actor, scope: ReportScope) -> C
             (CashAccount(source), count, amount) for _, source, _, count, amount in groups
         ),
         by_user=[
-            NamedSubtotal(name=user_names[user_id] if user_id else None, **dict(item))
+            UserSubtotal(name=user_names[user_id] if user_id else None, **dict(item))
             for user_id, item in by_user_id.items()
         ],
     )

@@ -20,7 +20,7 @@ from mizania.loans.models import Loan, LoanProduct
 from mizania.reports.breakdowns import (
     DaySubtotal,
     MethodSubtotal,
-    NamedSubtotal,
+    Subtotal,
     sum_by_day,
     sum_by_key,
     sum_by_method,
@@ -28,6 +28,10 @@ from mizania.reports.breakdowns import (
 from mizania.reports.scope import ReportScope
 
 _FETCH_SIZE = 5000
+
+
+class ProductSubtotal(Subtotal):
+    name: str
 
 
 class DisbursementsReport(ApiModel):
@@ -39,7 +43,7 @@ class DisbursementsReport(ApiModel):
     paid_out: Money
     by_day: list[DaySubtotal]
     by_method: list[MethodSubtotal]
-    by_product: list[NamedSubtotal]
+    by_product: list[ProductSubtotal]
 
 
 class DisbursedLoan(ApiModel):
@@ -83,7 +87,7 @@ def compute_disbursements(
         by_method=sum_by_method(
             (row.disburse_method, row.loan_count, row.principal) for row in groups
         ),
-        by_product=[NamedSubtotal(name=name, **dict(item)) for name, item in by_product.items()],
+        by_product=[ProductSubtotal(name=name, **dict(item)) for name, item in by_product.items()],
     )
 
 

@@ -23,7 +23,7 @@ _FETCH_SIZE = 5000
 
 
 class GeneralLedgerAccount(ApiModel):
-    """Balances are debits minus credits."""
+    """Balances are positive on the account's normal side: debit for assets and expenses."""
 
     account: ReportAccount
     opening_balance: Money
@@ -113,12 +113,12 @@ def iterate_ledger_lines(
 
 
 def _build_account(
-    account: ReportAccount, opening_balance: Decimal, debits: Decimal, credits_: Decimal
+    account: ReportAccount, opening_net_debit: Decimal, debits: Decimal, credits_: Decimal
 ) -> GeneralLedgerAccount:
     return GeneralLedgerAccount(
         account=account,
-        opening_balance=opening_balance,
+        opening_balance=account.type.to_normal_balance(opening_net_debit),
         debits=debits,
         credits=credits_,
-        closing_balance=opening_balance + debits - credits_,
+        closing_balance=account.type.to_normal_balance(opening_net_debit + debits - credits_),
     )

@@ -69,6 +69,7 @@ class LoanAtRisk(ApiModel):
     client_name: str
     branch_name: str
     days_late: int
+    bucket: RiskBucket
     principal_outstanding: Money
 
 
@@ -178,6 +179,7 @@ def _select_loans(positions: Subquery, bucket: RiskBucket | None) -> Select[Any]
         Client.full_name.label("client_name"),
         Branch.name.label("branch_name"),
         positions.c.days_late,
+        positions.c.bucket,
         positions.c.principal_outstanding,
     )
     return (

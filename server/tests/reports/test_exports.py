@@ -1,4 +1,3 @@
-
 import pytest
 
 from mizania.core.actor import Role

@@ -64,3 +64,13 @@ def test_account_of_another_institution_is_not_found(other_lender, bank_id):
     response = other_lender.accountant.get(f"/reports/general-ledger?accountId={bank_id}")
 
     assert response.status_code == 404
+
+
+def test_income_balance_is_positive_on_screen_and_in_the_export(lender):
+    build_example_books(lender)
+    account_id = get_account_id(lender.institution.id, AccountKey.INTEREST_INCOME)
+
+    [interest] = get_report(lender, "general-ledger", accountId=account_id)["accounts"]
+    closing_row = export_rows(lender, accountId=account_id)[-1]
+
+    assert interest["closingBalance"] == closing_row["Balance"] == "1200.00"

@@ -30,6 +30,10 @@ _COLUMNS = (
     Column("Credit", is_numeric=True),
     Column("Balance", 1.05, is_numeric=True),
 )
+_BASIS = (
+    "Balances are debits for assets and expenses, and credits for other accounts; one in "
+    f"parentheses is on the opposite side. {CASH_BASIS}"
+)
 _KIND_LABELS = {kind: kind.replace("_", " ").capitalize() for kind in EntryKind}
 
 
@@ -51,7 +55,7 @@ def lay_out_general_ledger(
             "Credits": report.total_credits,
         },
         tables=[Table(_COLUMNS, rows)],
-        basis=f"A balance in parentheses is a credit balance. {CASH_BASIS}",
+        basis=_BASIS,
         is_landscape=True,
     )
 
@@ -72,7 +76,7 @@ def _iterate_account_rows(
         debit, credit = max(line.amount, ZERO), max(-line.amount, ZERO)
         debits += debit
         credits_ += credit
-        balance += line.amount
+        balance += account.type.to_normal_balance(line.amount)
         yield Row(
             [
                 code,

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import type { Schemas } from '@/api/types';
+import { BranchFilter } from '@/features/branches/components/BranchFilter';
+import {
+  DateRangeFilter,
+  getVisibleData,
+  QueryView,
+  Screen,
+  ScrollBody,
+  type QueryState,
+} from '@/ui';
+import { useReportExport, type ExportQuery } from '../exportSources';
+import { isValidRange } from '../useReportFilter';
+import { ExportActions } from './ExportActions';
+
+interface ReportScreenProps<Data> {
+  report: Schemas['ReportName'];
+  filter: ExportQuery;
+  onFilterChange: (filter: ExportQuery) => void;
+  query: QueryState<Data>;
+  /** More filters, shown after the branch. */
+  chips?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** The frame of a report: its dates and branch, its loading and error states, and its exports. */
+export function ReportScreen<Data>(props: ReportScreenProps<Data>) {
+  const { report, filter, onFilterChange, query, chips, children } = props;
+  const source = useReportExport(report, filter);
+  return (
+    <Screen title={source.title}>
+      <ScrollBody>
+        <DateRangeFilter value={filter} onChange={range => onFilterChange({ ...filter, ...range })}>
+          <BranchFilter
+            value={filter.branchId}
+            onChange={branchId => onFilterChange({ ...filter, branchId })}
+          />
+          {chips}
+        </DateRangeFilter>
+        {isValidRange(filter) && <QueryView query={query}>{children}</QueryView>}
+      </ScrollBody>
+      {getVisibleData(query) !== undefined && <ExportActions source={source} />}
+    </Screen>
+  );
+}

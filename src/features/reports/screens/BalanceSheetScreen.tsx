@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { formatMoney } from '@/lib/money';
+import type { RouteProps } from '@/navigation/types';
+import { RowGroup } from '@/ui';
+import { useBalanceSheet } from '../api';
+import { Footnote } from '../components/Footnote';
+import { ReportHeadline } from '../components/ReportHeadline';
+import { ReportScreen } from '../components/ReportScreen';
+import { StatementRow } from '../components/StatementRow';
+import { describePreviousAmount, StatementSection } from '../components/StatementSection';
+import { useReportFilter } from '../useReportFilter';
+
+export function BalanceSheetScreen({ route }: RouteProps<'BalanceSheet'>) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useReportFilter(route.params);
+  const query = useBalanceSheet(filter);
+  return (
+    <ReportScreen report="balance-sheet" filter={filter} onFilterChange={setFilter} query={query}>
+      {report => (
+        <>
+          <ReportHeadline
+            label={t('reports.balance.assetsAsAt', { day: filter.to })}
+            value={formatMoney(report.assets.total)}
+            figures={[
+              {
+                label: t('reports.balance.liabilities'),
+                value: formatMoney(report.liabilities.total),
+              },
+              { label: t('reports.balance.equity'), value: formatMoney(report.equity.total) },
+            ]}
+          />
+          <StatementSection
+            title={t('reports.balance.assets')}
+            totalLabel={t('reports.balance.totalAssets')}
+            section={report.assets}
+            filter={filter}
+          />
+          <StatementSection
+            title={t('reports.balance.liabilities')}
+            totalLabel={t('reports.balance.totalLiabilities')}
+            section={report.liabilities}
+            filter={filter}
+          />
+          <StatementSection
+            title={t('reports.balance.equity')}
+            totalLabel={t('reports.balance.totalEquity')}
+            section={report.equity}
+            filter={filter}
+          >
+            <StatementRow
+              label={t('reports.balance.accumulatedSurplus')}
+              amount={report.accumulatedSurplus}
+              amountCaption={describePreviousAmount(report.previousAccumulatedSurplus)}
+            />
+          </StatementSection>
+          <RowGroup>
+            <StatementRow
+              isTotal
+              label={t('reports.balance.liabilitiesAndEquity')}
+              amount={report.liabilitiesAndEquity}
+              amountCaption={describePreviousAmount(report.previousLiabilitiesAndEquity)}
+            />
+          </RowGroup>
+          <Footnote>{t('reports.balance.basis', { previousEnd: report.previousEnd })}</Footnote>
+        </>
+      )}
+    </ReportScreen>
+  );
+}
