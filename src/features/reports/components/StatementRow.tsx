@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, type ColorName } from '@/theme';
 import { Column, Icon, Money, Text, Touchable } from '@/ui';
 
 const CHEVRON_SIZE = 18;
@@ -8,15 +8,16 @@ interface StatementRowProps {
   label: string;
   description?: string;
   amount: string;
+  amountColor?: ColorName;
   /** Small text under the amount. */
   amountCaption?: string;
   isTotal?: boolean;
   onPress?: () => void;
 }
 
-/** A line of a statement, for a RowGroup. Amounts line up whether or not a row opens. */
+/** A line of a statement, for a RowGroup. A total lines up with the pressable rows above it. */
 export function StatementRow(props: StatementRowProps) {
-  const { label, description, amount, amountCaption, isTotal, onPress } = props;
+  const { label, description, amount, amountColor, amountCaption, isTotal, onPress } = props;
   const content = (
     <>
       <Column isFlexible>
@@ -28,16 +29,23 @@ export function StatementRow(props: StatementRowProps) {
         )}
       </Column>
       <Column align="flex-end">
-        <Money hidesCurrency amount={amount} weight={isTotal ? 'bold' : 'medium'} />
+        <Money
+          hidesCurrency
+          amount={amount}
+          color={amountColor}
+          weight={isTotal ? 'bold' : 'medium'}
+        />
         {!!amountCaption && (
           <Text isTabular variant="caption" color="muted">
             {amountCaption}
           </Text>
         )}
       </Column>
-      <View style={styles.chevron}>
-        {onPress && <Icon name="chevron-right" size={CHEVRON_SIZE} color="muted" />}
-      </View>
+      {(onPress || isTotal) && (
+        <View style={styles.chevron}>
+          {onPress && <Icon name="chevron-right" size={CHEVRON_SIZE} color="muted" />}
+        </View>
+      )}
     </>
   );
   return onPress ? (
@@ -55,9 +63,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  chevron: { width: CHEVRON_SIZE, marginLeft: -spacing.xs },
+  chevron: { width: CHEVRON_SIZE, marginLeft: -spacing.xs, marginRight: -spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@/lib/money';
 import type { RouteProps } from '@/navigation/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { RowGroup } from '@/ui';
 import { useBalanceSheet } from '../api';
 import { Footnote } from '../components/Footnote';
@@ -12,6 +13,7 @@ import { useReportFilter } from '../useReportFilter';
 
 export function BalanceSheetScreen({ route }: RouteProps<'BalanceSheet'>) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const [filter, setFilter] = useReportFilter(route.params);
   const query = useBalanceSheet(filter);
   return (
@@ -51,6 +53,7 @@ export function BalanceSheetScreen({ route }: RouteProps<'BalanceSheet'>) {
               label={t('reports.balance.accumulatedSurplus')}
               amount={report.accumulatedSurplus}
               amountCaption={describePreviousAmount(report.previousAccumulatedSurplus)}
+              onPress={() => navigation.navigate('IncomeStatement', filter)}
             />
           </StatementSection>
           <RowGroup>

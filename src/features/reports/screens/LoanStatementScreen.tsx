@@ -11,6 +11,7 @@ import {
   getVisibleData,
   KeyValue,
   QueryView,
+  RecordRow,
   Row,
   RowGroup,
   Screen,
@@ -124,6 +125,7 @@ function TransactionsSection({ statement }: StatementProps) {
             label={t(`reports.loanStatement.lines.${line.source ?? line.kind}`)}
             description={[formatDate(line.date), line.receiptNo].filter(Boolean).join(' · ')}
             amount={line.amount}
+            amountColor={line.amount.startsWith('-') ? 'success' : undefined}
             amountCaption={t('reports.loanStatement.runningBalance', {
               amount: formatAmount(line.balance),
             })}
@@ -137,22 +139,19 @@ function TransactionsSection({ statement }: StatementProps) {
 function ScheduleSection({ statement }: StatementProps) {
   const { t } = useTranslation();
   return (
-    <Section title={t('reports.loanStatement.schedule')} detail={getCurrency()}>
+    <Section title={t('reports.loanStatement.schedule')}>
       <RowGroup>
         {statement.installments.map(({ no, dueDate, status, amount, unpaid }) => (
-          <StatementRow
+          <RecordRow
             key={no}
-            label={formatDate(dueDate)}
-            description={t('reports.loanStatement.installment', {
-              no,
-              status: t(`states.${status}`),
-            })}
-            amount={amount}
-            amountCaption={
+            title={formatDate(dueDate)}
+            subtitle={
               isZero(unpaid) || unpaid === amount
-                ? undefined
-                : t('reports.loanStatement.unpaid', { amount: formatAmount(unpaid) })
+                ? t('reports.loanStatement.installment', { no })
+                : t('reports.loanStatement.unpaidInstallment', { no, unpaid })
             }
+            amount={amount}
+            badge={<StateBadge state={status} />}
           />
         ))}
       </RowGroup>
