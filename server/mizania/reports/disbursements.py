@@ -106,8 +106,8 @@ def iterate_disbursed_loans(
     session: Session, actor: Actor, scope: ReportScope
 ) -> Iterator[DisbursedLoan]:
     statement = _select_loans(actor, scope).order_by(Loan.disbursed_on, Loan.id)
-    with session.scalars(statement.execution_options(yield_per=_FETCH_SIZE)) as rows:
-        yield from map(DisbursedLoan.model_validate, rows)
+    rows = session.scalars(statement.execution_options(yield_per=_FETCH_SIZE))
+    yield from map(DisbursedLoan.model_validate, rows)
 
 
 def _build_filter(actor: Actor, scope: ReportScope) -> ColumnElement[bool]:

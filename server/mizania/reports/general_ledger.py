@@ -108,8 +108,7 @@ def iterate_ledger_lines(
         .order_by(JournalLine.date, JournalLine.id)
         .execution_options(yield_per=_FETCH_SIZE)
     )
-    with session.connection().execute(statement) as rows:
-        yield from map(LedgerLine._make, rows)
+    yield from map(LedgerLine._make, session.connection().execute(statement))
 
 
 def _build_account(

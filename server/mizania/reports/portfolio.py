@@ -122,8 +122,7 @@ def iterate_loans_at_risk(
         .order_by(positions.c.days_late.desc(), positions.c.loan_id.desc())
         .execution_options(yield_per=_FETCH_SIZE)
     )
-    with session.scalars(statement) as rows:
-        yield from map(LoanAtRisk.model_validate, rows)
+    yield from map(LoanAtRisk.model_validate, session.scalars(statement))
 
 
 def _select_positions(actor: Actor, scope: ReportScope) -> Subquery:

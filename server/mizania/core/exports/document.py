@@ -36,7 +36,11 @@ class Column:
 
 @dataclass(frozen=True)
 class Table:
-    """`rows` is read once, so it may be a generator over a server-side cursor."""
+    """`rows` is read once, so it may be a generator over a server-side cursor.
+
+    The generator must leave closing that cursor to the transaction. A refused PDF abandons it,
+    and its cleanup would run after the connection has passed to another request.
+    """
 
     columns: Sequence[Column]
     rows: Iterable[Row]

@@ -10,7 +10,7 @@ _KIND_LABELS = {
     LoanStatementLineKind.PRINCIPAL: "Loan disbursed",
     LoanStatementLineKind.INTEREST: "Interest for the full term",
     LoanStatementLineKind.OPENING_PAID: "Payments brought forward",
-    LoanStatementLineKind.PENALTY: "Late penalties to date",
+    LoanStatementLineKind.PENALTY: "Late penalties",
     LoanStatementLineKind.WAIVER: "Penalties waived",
     LoanStatementLineKind.CREDIT_WITHDRAWAL: "Credit refunded or moved",
 }
