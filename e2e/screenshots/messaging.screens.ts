@@ -37,7 +37,7 @@ captureScenes('messaging', [
   {
     name: 'bulk-review-sheet',
     isStatic: true,
-    open: app => openAndPress(app, 'BulkSms', 'All clients', 'Due soon', 'Review'),
+    open: app => openAndPress(app, 'BulkSms', 'Missed payment', 'Review'),
   },
   {
     name: 'sms-sheet',

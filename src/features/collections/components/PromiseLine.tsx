@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { formatShortDate } from '@/lib/dates';
-import { getStateTone, Icon, Row, Text } from '@/ui';
+import { Column, getStateTone, Icon, Row, Text } from '@/ui';
 
 const iconsByStatus = {
   due: 'calendar-clock-outline',
@@ -22,11 +22,16 @@ export function PromiseLine({ followUp }: { followUp: Schemas['FollowUpSummary']
     ? t('collections.promises.amountByDay', { amount, day })
     : t('collections.promises.byDay', { day });
   return (
-    <Row gap="xs" align="flex-start">
-      <Icon name={iconsByStatus[promiseStatus]} size={16} color={tone} />
-      <Text variant="caption" weight="semibold" color={tone}>
-        {t(`collections.promises.${promiseStatus}`, { terms })}
-      </Text>
+    <Row gap="sm">
+      <Icon name={iconsByStatus[promiseStatus]} size={18} color={tone} />
+      <Column isFlexible>
+        <Text variant="caption" weight="semibold" color={tone}>
+          {t(`collections.promises.${promiseStatus}`)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {terms}
+        </Text>
+      </Column>
     </Row>
   );
 }

@@ -88,7 +88,7 @@ function TimingBadge({ loan, showsArrears }: { loan: WorklistLoan; showsArrears:
     return <StateBadge state={loan.state} />;
   }
   if (loan.nextDueDate === today) {
-    return <Badge tone="warning" label={t('collections.worklists.due_today')} />;
+    return <Badge tone="warning" label={t('collections.dueToday')} />;
   }
   const day = formatShortDate(loan.nextDueDate);
   return loan.nextDueDate < today ? (

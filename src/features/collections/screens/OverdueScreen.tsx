@@ -24,7 +24,7 @@ export function OverdueScreen({ route }: RouteProps<'Overdue'>) {
   }));
   return (
     <Screen
-      title={t('collections.worklists.overdue')}
+      title={t('collections.tabs.overdue')}
       toolbar={
         <>
           <SearchBox {...box} placeholder={t('collections.search')} />
