@@ -4,19 +4,13 @@ import { BarChart, Card, Column, Section, Text } from '@/ui';
 import { useFigureLinks } from '../useFigureLinks';
 import type { DashboardProps } from './DashboardProps';
 
-const colorsByBucket = {
-  current: 'primary',
-  days_1_to_30: 'warning',
-  days_31_to_60: 'danger',
-  days_61_to_90: 'danger',
-  over_90_days: 'danger',
-} as const;
-
 export function PortfolioSection({ dashboard, branchId }: DashboardProps) {
   const { t } = useTranslation();
   const links = useFigureLinks(branchId);
   const buckets = dashboard.portfolioBuckets;
   const onTimePct = buckets.find(item => item.bucket === 'current')?.sharePct ?? '0';
+  // The on-time bar would be so tall that the others could not be compared.
+  const lateBuckets = buckets.filter(item => item.bucket !== 'current');
   const title = t('home.lateness.title');
   return (
     <Section
@@ -32,18 +26,22 @@ export function PortfolioSection({ dashboard, branchId }: DashboardProps) {
             {t('home.lateness.summary', { amount: dashboard.portfolioOutstanding })}
           </Text>
         </Column>
-        <BarChart
-          title={title}
-          categories={buckets.map(item => t(`home.lateness.${item.bucket}`))}
-          series={[
-            {
-              name: t('home.portfolio'),
-              amounts: buckets.map(item => item.principal),
-              color: 'primary',
-              barColors: buckets.map(item => colorsByBucket[item.bucket]),
-            },
-          ]}
-        />
+        {dashboard.overdueCount > 0 && (
+          <BarChart
+            title={title}
+            categories={lateBuckets.map(item => t(`home.lateness.${item.bucket}`))}
+            series={[
+              {
+                name: t('home.portfolio'),
+                amounts: lateBuckets.map(item => item.principal),
+                color: 'danger',
+                barColors: lateBuckets.map(item =>
+                  item.bucket === 'days_1_to_30' ? 'warning' : 'danger',
+                ),
+              },
+            ]}
+          />
+        )}
       </Card>
     </Section>
   );

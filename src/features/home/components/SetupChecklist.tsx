@@ -16,21 +16,21 @@ export function SetupChecklist({ items }: { items: Schemas['SetupItem'][] }) {
   if (items.length === 0) {
     return null;
   }
-  const doneCount = items.filter(item => item.done).length;
+  const remainingItems = items.filter(item => !item.done);
+  const doneCount = items.length - remainingItems.length;
   return (
     <Section
       title={t('home.setup.title')}
       detail={t('home.setup.progress', { doneCount, total: items.length })}
     >
       <RowGroup>
-        {items.map(({ step, done }) => (
+        {remainingItems.map(({ step }) => (
           <MenuRow
             key={step}
             label={t(`home.setup.${step}.label`)}
-            description={done ? t('common.done') : t(`home.setup.${step}.description`)}
-            icon={done ? 'check-bold' : steps[step].icon}
-            tone={done ? 'success' : 'primary'}
-            onPress={done ? undefined : () => navigate(steps[step].route)}
+            description={t(`home.setup.${step}.description`)}
+            icon={steps[step].icon}
+            onPress={() => navigate(steps[step].route)}
           />
         ))}
       </RowGroup>
