@@ -38,7 +38,7 @@ class StoredFile(InstitutionRecord):
     unclaimed_since: Mapped[datetime | None] = mapped_column(info=NOT_AUDITED)
 
     # The scope: users who have `permission` and access to `branch_id`, and the user `reader_id`.
-    permission: Mapped[Permission | None]
+    permission: Mapped[Permission | None] = mapped_column(info=NOT_AUDITED)
     branch_id: Mapped[UUID | None] = mapped_column(ForeignKey("branches.id"))
     reader_id: Mapped[UserId | None] = mapped_column(info=NOT_AUDITED)
 

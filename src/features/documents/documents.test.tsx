@@ -22,7 +22,7 @@ test('a document is removed only after confirmation', async () => {
   await user.press(await screen.findByText('Remove'));
   await screen.findByText('Remove Title deed?');
   expect(listRemovals()).toHaveLength(0);
-  await user.press(screen.getByRole('button', { name: 'Remove' }));
+  await user.press(screen.getByRole('button', { name: 'Remove document' }));
 
   expect(listRemovals()).toHaveLength(1);
 });

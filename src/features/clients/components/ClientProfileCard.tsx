@@ -106,7 +106,7 @@ function LifetimeFigures({ clientId }: { clientId: string }) {
       <Figure label={t('clients.profile.borrowed')} amount={profile?.totalBorrowed} />
       <Figure label={t('clients.profile.repaid')} amount={profile?.totalRepaid} />
       <Figure
-        label={t('clients.profile.owes')}
+        label={t('clients.profile.outstanding')}
         amount={profile?.outstandingBalance}
         color={profile && !isZero(profile.arrears) ? 'danger' : 'text'}
       />

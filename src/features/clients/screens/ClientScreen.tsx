@@ -57,7 +57,7 @@ export function ClientScreen({ route }: RouteProps<'Client'>) {
                 <Notice
                   tone={data.status === 'blacklisted' ? 'danger' : 'muted'}
                   title={t(`clients.profile.notices.${data.status}`)}
-                  message={data.statusReason ?? ''}
+                  message={t('clients.profile.reason', { reason: data.statusReason })}
                 />
               )}
               <CreditProfileCard

@@ -108,7 +108,7 @@ function RemoveSheet({ document, onClose }: DocumentSheetProps) {
       title={t('documents.removeTitle', { name: document.name })}
       subtitle={document.ownerName}
       message={t('documents.removeMessage')}
-      confirmLabel={t('documents.remove')}
+      confirmLabel={t('documents.confirmRemove')}
       onConfirm={removeDocument}
       onClose={onClose}
     />

@@ -7,7 +7,7 @@ import { AttachDocumentSheet } from './AttachDocumentSheet';
 import { DocumentActionsSheet } from './DocumentActionsSheet';
 import { DocumentRow } from './DocumentRow';
 
-/** One record's documents, for a ScrollBody. Needs `manage_clients`, or `manage_hr` for an employee. */
+/** One record's documents, for a ScrollBody. */
 export function DocumentsSection(owner: DocumentOwner) {
   const { t } = useTranslation();
   const query = useDocuments(owner);

@@ -56,7 +56,8 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
       <View collapsable={false} style={styles.viewport}>
         <Animated.View style={[styles.fill, transformStyle]}>
           <Image
-            alt={label}
+            accessible
+            aria-label={label}
             source={{ uri }}
             resizeMode="contain"
             onError={onError}
