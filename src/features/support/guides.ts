@@ -1,4 +1,7 @@
-/** The training guides. Their text is under `support.guides` in the string files. */
+/**
+ * The training guides. Their text is under `support.guides` in the string files, where a step
+ * quotes a label as `$t(key)`, so that it follows the screen's own wording.
+ */
 import type { Permission } from '@/api/types';
 import type { IconName } from '@/ui';
 
@@ -14,6 +17,90 @@ interface Guide {
 }
 
 export const guides = {
+  addUser: {
+    topic: 'setup',
+    icon: 'account-key-outline',
+    permission: 'administer',
+    route: 'Users',
+  },
+  addProduct: {
+    topic: 'setup',
+    icon: 'tag-outline',
+    permission: 'administer',
+    route: 'LoanProducts',
+  },
+  connectPaybill: {
+    topic: 'setup',
+    icon: 'cellphone-link',
+    permission: 'administer',
+    route: 'PaybillSettings',
+  },
+  addClient: {
+    topic: 'lending',
+    icon: 'account-plus-outline',
+    permission: 'manage_clients',
+    route: 'Clients',
+  },
+  setCreditLimit: {
+    topic: 'lending',
+    icon: 'speedometer',
+    permission: 'control_credit',
+    route: 'Clients',
+  },
+  applyForLoan: {
+    topic: 'lending',
+    icon: 'file-document-edit-outline',
+    permission: 'apply_for_loans',
+    route: 'LoanApplication',
+  },
+  approveLoan: {
+    topic: 'lending',
+    icon: 'check-decagram-outline',
+    permission: 'decide_loans',
+    route: 'Loans',
+  },
+  followUp: {
+    topic: 'payments',
+    icon: 'phone-outline',
+    permission: 'follow_up_loans',
+    route: 'Overdue',
+  },
+  recordPayment: {
+    topic: 'payments',
+    icon: 'cash-plus',
+    permission: 'manage_payments',
+    route: 'Payments',
+  },
+  assignReceipt: {
+    topic: 'payments',
+    icon: 'link-variant',
+    permission: 'manage_payments',
+    route: 'Payments',
+  },
+  sendBulkSms: {
+    topic: 'payments',
+    icon: 'message-text-outline',
+    permission: 'send_bulk_sms',
+    route: 'BulkSms',
+  },
+  recordExpense: {
+    topic: 'books',
+    icon: 'receipt-text-plus-outline',
+    permission: 'manage_finance',
+    route: 'Expenses',
+  },
+  closeMonth: {
+    topic: 'books',
+    icon: 'calendar-lock-outline',
+    permission: 'manage_finance',
+    route: 'Finance',
+  },
+  exportReport: {
+    topic: 'books',
+    icon: 'chart-box-outline',
+    permission: 'view_reports',
+    route: 'Reports',
+  },
   addEmployee: {
     topic: 'people',
     icon: 'account-plus-outline',
