@@ -29,7 +29,7 @@ def queue_ticket_emails(
     body = (
         f"{message.user.name} ({message.user.email}) of {institution_name} wrote:\n\n"
         f"{message.body}\n\n"
-        "To read the whole ticket or reply, open Mizania and go to More, then Help and support."
+        "To read the whole ticket or reply, open Mizania and go to More, then Support."
     )
     for recipient in sorted(_find_recipients(session, actor, settings, ticket)):
         queue_email(
