@@ -45,6 +45,13 @@ export function AttendanceList({ sheet, unsavedMarks }: AttendanceListProps) {
     }
   }
 
+  function describeProgress() {
+    if (unmarkedRows.length > 0) {
+      return t('hr.attendance.unmarkedCount', { count: unmarkedRows.length });
+    }
+    return t(changedMarks.length > 0 ? 'hr.attendance.unsaved' : 'hr.attendance.complete');
+  }
+
   function markRestPresent() {
     const marks = unmarkedRows.map(
       ({ employeeId }) => ({ employeeId, status: 'present' }) as const,
@@ -62,11 +69,7 @@ export function AttendanceList({ sheet, unsavedMarks }: AttendanceListProps) {
               {rows.some(row => row.locked) && <Notice message={t('hr.attendance.locked')} />}
               <SectionHeader
                 title={t('hr.employeeCount', { count: rows.length })}
-                detail={
-                  unmarkedRows.length > 0
-                    ? t('hr.attendance.unmarkedCount', { count: unmarkedRows.length })
-                    : t('hr.attendance.complete')
-                }
+                detail={describeProgress()}
               />
             </>
           )

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatShortDate, getToday, shiftDate, toMonth } from '@/lib/dates';
-import { Chip, ChipBar, Icon, Text } from '@/ui';
+import { Chip, ChipBar, Icon, Row, Text } from '@/ui';
 import { useAttendanceMonth } from '../api';
 import { formatDay } from '../format';
 import { DayPickerSheet } from './DayPickerSheet';
@@ -38,10 +38,12 @@ export function DayToolbar({ date, onChange }: DayToolbarProps) {
       </PeriodStepper>
       {incompleteDays.length > 0 && (
         <ChipBar>
-          <Icon name="alert-outline" size={16} color="warning" />
-          <Text variant="secondary" weight="semibold" color="warning">
-            {t('hr.attendance.incomplete')}
-          </Text>
+          <Row gap="xs">
+            <Icon name="alert-outline" size={16} color="warning" />
+            <Text variant="secondary" weight="semibold" color="warning">
+              {t('hr.attendance.incomplete')}
+            </Text>
+          </Row>
           {incompleteDays.map(day => (
             <Chip
               key={day.date}

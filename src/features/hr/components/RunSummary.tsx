@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { formatCount, formatMoney, isZero } from '@/lib/money';
+import { formatMoney, isZero } from '@/lib/money';
 import { Column, HeadlineCard, Money, Notice, StepIndicator, Text } from '@/ui';
 import { formatChange, formatNames } from '../format';
 import { HeadlineFigures } from './HeadlineFigures';
@@ -33,7 +33,6 @@ export function RunSummary({ run }: { run: Schemas['PayrollRunDetail'] }) {
           figures={[
             { label: t('hr.pay.gross'), value: formatMoney(run.gross) },
             { label: t('hr.pay.deductions'), value: formatMoney(run.deductions) },
-            { label: t('hr.employees.title'), value: formatCount(run.employeeCount) },
           ]}
         />
       </HeadlineCard>

@@ -41,7 +41,12 @@ export function PayrollRunScreen({ route }: RouteProps<'PayrollRun'>) {
         items={run?.payslips.map(payslip => ({ id: payslip.employeeId, payslip })) ?? []}
         renderItem={({ payslip }, previousItem) => (
           <>
-            {!previousItem && <SectionHeader title={t('hr.payroll.payslips')} />}
+            {!previousItem && (
+              <SectionHeader
+                title={t('hr.payroll.payslips')}
+                detail={t('hr.employeeCount', { count: run?.employeeCount ?? 0 })}
+              />
+            )}
             <PayslipCard payslip={payslip} />
           </>
         )}
