@@ -15,12 +15,12 @@ export function CreditProfileCard({ clientId, onAdjustLimit }: CreditProfileCard
   const query = useCreditProfile(clientId);
   return (
     <QueryView query={query} skeletonRowCount={1}>
-      {({ availableLimit, creditLimit, limitUsedPct, score }) => (
+      {({ availableLimit, canBorrow, creditLimit, limitUsedPct, score }) => (
         <Card>
           <Row wraps gap="sm" justify="space-between">
             <Column>
               <Text variant="secondary" color="muted">
-                {t('loans.credit.available')}
+                {t(canBorrow ? 'loans.credit.available' : 'loans.credit.unused')}
               </Text>
               <Money amount={availableLimit} variant="title" />
             </Column>

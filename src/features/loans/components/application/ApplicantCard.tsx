@@ -29,7 +29,9 @@ export function ApplicantCard({ clientId, onChange }: ApplicantCardProps) {
               leading={<Avatar name={client.fullName} photoPath={client.photoPath} />}
               label={client.fullName}
               description={
-                profile && t('loans.application.canBorrow', { amount: profile.availableLimit })
+                profile?.canBorrow
+                  ? t('loans.application.canBorrow', { amount: profile.availableLimit })
+                  : undefined
               }
               onPress={onChange}
             />
