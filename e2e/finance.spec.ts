@@ -76,10 +76,12 @@ test('a closed month refuses a backdated record', async ({ app, lender }) => {
 
 test('a manual entry is refused until it balances', async ({ app, lender, page }) => {
   await app.open(lender.admin);
-  await app.navigate('ManualEntryForm');
+  await app.navigate('Journal');
+  await app.expectText('No entries in this period');
+  await app.press('Manual entry');
   await app.fill({ Description: 'Opening balance' });
   const amounts = page.getByLabel('Amount', { exact: true });
-  for (const [index, account] of [/^Bank/, /^Opening equity/].entries()) {
+  for (const [index, account] of [/^Bank\s*1020/, /^Opening equity/].entries()) {
     await page
       .getByRole('button', { name: /^Account/ })
       .nth(index)
