@@ -33,6 +33,9 @@ _KINDS_BY_COLUMN_NAME = {
     "payer_phone": AuditValueKind.PHONE,
     "phone": AuditValueKind.PHONE,
     "working_weekdays": AuditValueKind.WEEKDAYS,
+    # A payroll run's name is its month.
+    "payroll_run_id": AuditValueKind.MONTH,
+    "run_id": AuditValueKind.MONTH,
 }
 
 

@@ -4,9 +4,10 @@ Tables are looked up in the metadata, because this domain cannot import the ones
 """
 
 from collections.abc import Collection
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, Text, any_, bindparam, cast, select, union_all
+from sqlalchemy import Executable, Select, Text, any_, bindparam, cast, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 from sqlalchemy.types import Uuid
@@ -49,9 +50,13 @@ _PARENT_COLUMNS_BY_TABLE = {
 
 def fetch_record_names(session: Session, record_ids: Collection[UUID]) -> dict[UUID, str]:
     """Return names by id in one query. `record_ids` must come from the caller's own audit log."""
-    tables = [*_NAME_COLUMNS_BY_TABLE, *_PARENT_COLUMNS_BY_TABLE]
-    statement = union_all(*(_select_names(table) for table in tables))
-    return {row.id: row.name for row in session.execute(statement, {"ids": list(record_ids)})}
+    rows = session.execute(_build_names_statement(), {"ids": list(record_ids)})
+    return {row.id: row.name for row in rows}
+
+
+@cache
+def _build_names_statement() -> Executable:
+    return union_all(*map(_select_names, [*_NAME_COLUMNS_BY_TABLE, *_PARENT_COLUMNS_BY_TABLE]))
 
 
 def _select_names(table_name: str) -> Select[UUID, str]:
