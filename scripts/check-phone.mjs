@@ -23,7 +23,9 @@ function checkAutolinking(platform) {
   const nativePackages = Object.keys(readJson('package.json').dependencies).filter(
     name => name !== 'react-native' && existsSync(`node_modules/${name}/android`),
   );
-  const unlinkedPackages = nativePackages.filter(name => !linkedPackages[name]?.platforms[platform]);
+  const unlinkedPackages = nativePackages.filter(
+    name => !linkedPackages[name]?.platforms[platform],
+  );
   assert.deepEqual(unlinkedPackages, [], `packages are not autolinked on ${platform}`);
   console.log(`${platform}: ${nativePackages.length} native packages are autolinked`);
 }

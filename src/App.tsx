@@ -11,6 +11,7 @@ import { setDefaultServerUrl } from '@/api/serverUrl';
 import { restoreSession, useSession } from '@/api/session';
 import type { Device } from '@/device/Device';
 import { DeviceContext } from '@/device/DeviceContext';
+import { lockIfEnabled, unlock } from '@/features/lock/lockState';
 import { usePreferences } from '@/lib/preferences';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { clearCachedRecords } from '@/offline/clearCachedRecords';
@@ -34,12 +35,16 @@ export function App({ device, defaultServerUrl }: AppProps) {
     void Promise.all([
       usePreferences.persist.rehydrate(),
       restoreSession(device.secureStorage),
-    ]).then(() => setIsRestored(true));
+    ]).then(() => {
+      lockIfEnabled();
+      setIsRestored(true);
+    });
     return watchNetwork();
   }, [device, defaultServerUrl]);
 
   useEffect(() => {
     if (isSignedOut) {
+      unlock();
       void clearCachedRecords(device);
     }
   }, [device, isSignedOut]);

@@ -5,8 +5,12 @@ import { clearUnresolvedKeys } from '@/api/idempotency';
 import { queryClient } from '@/api/queryClient';
 import { setDefaultServerUrl } from '@/api/serverUrl';
 import { useSession } from '@/api/session';
+import { useLock } from '@/features/lock/lockState';
 import { usePreferences } from '@/lib/preferences';
 import { cacheStorage, durableStorage } from '@/lib/storage';
+import { useDraftStore } from '@/offline/drafts';
+import { useSavedRecords } from '@/offline/savedRecords';
+import { useSyncStatus } from '@/offline/syncDrafts';
 import { hideToast } from '@/ui';
 import { server, SERVER_URL } from './server';
 
@@ -45,7 +49,15 @@ afterEach(async () => {
   server.reset();
   clearUnresolvedKeys();
   hideToast();
-  for (const store of [useConnection, usePreferences, useSession]) {
+  for (const store of [
+    useConnection,
+    useDraftStore,
+    useLock,
+    usePreferences,
+    useSavedRecords,
+    useSession,
+    useSyncStatus,
+  ]) {
     store.setState(store.getInitialState());
   }
   await Promise.all([cacheStorage.clear(), durableStorage.clear()]);

@@ -19,6 +19,11 @@ export class AppDriver {
     await this.page
       .context()
       .setStorageState({ cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] });
+    await this.restart();
+  }
+
+  /** Starts the app again with what it has stored. */
+  async restart() {
     await this.page.goto('/');
     await this.page.waitForFunction(() => globalThis.preview?.navigationRef.isReady());
   }

@@ -2,7 +2,8 @@ import type { Schemas } from './types';
 
 type ErrorBody = Schemas['ErrorBody'];
 
-export type ErrorCode = ErrorBody['code'] | 'offline' | 'server_unreachable' | 'unexpected';
+export type ErrorCode =
+  ErrorBody['code'] | 'offline' | 'server_unreachable' | 'draft_not_saved' | 'unexpected';
 
 /** Every failed request rejects with this. `status` is 0 when no response arrived. */
 export class ApiError extends Error {

@@ -1,5 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
-import { isRejection } from './ApiError';
+import { hasErrorCode, isRejection } from './ApiError';
 
 /** The keys of requests that may have been committed although no success response arrived. */
 const unresolvedKeysByUrl = new Map<string, string>();
@@ -20,7 +20,8 @@ export async function sendIdempotent<Result>(
   try {
     return await send({ 'Idempotency-Key': key });
   } catch (error) {
-    if (!isRejection(error)) {
+    const wasUnresolved = key === unresolvedKey && !hasErrorCode(error, 'idempotency_key_reused');
+    if (wasUnresolved || !isRejection(error)) {
       unresolvedKeysByUrl.set(url, key);
     }
     throw error;

@@ -20,6 +20,11 @@ export const queryClient = new QueryClient({
   }),
 });
 
+/** Background queries keep their own schedule, and nobody waits for them. */
+export function refetchScreenQueries(): Promise<void> {
+  return queryClient.invalidateQueries({ predicate: query => !query.meta?.isBackground });
+}
+
 export function refreshQueries(): void {
-  void queryClient.invalidateQueries();
+  void refetchScreenQueries();
 }

@@ -2,7 +2,7 @@
 import { ApiError, isConnectionError, parseErrorResponse } from './ApiError';
 import { useConnection } from './connection';
 
-export const REQUEST_TIMEOUT_MILLISECONDS = 15_000;
+const REQUEST_TIMEOUT_MILLISECONDS = 15_000;
 
 export interface Exchange<Result> {
   status: number;

@@ -10,6 +10,7 @@ import hr from '@/features/hr/strings/en.json';
 import imports from '@/features/imports/strings/en.json';
 import investors from '@/features/investors/strings/en.json';
 import loans from '@/features/loans/strings/en.json';
+import lock from '@/features/lock/strings/en.json';
 import messaging from '@/features/messaging/strings/en.json';
 import paybill from '@/features/paybill/strings/en.json';
 import payments from '@/features/payments/strings/en.json';
@@ -35,6 +36,7 @@ export const en = {
   imports,
   investors,
   loans,
+  lock,
   messaging,
   paybill,
   payments,

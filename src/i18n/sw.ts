@@ -10,6 +10,7 @@ import hr from '@/features/hr/strings/sw.json';
 import imports from '@/features/imports/strings/sw.json';
 import investors from '@/features/investors/strings/sw.json';
 import loans from '@/features/loans/strings/sw.json';
+import lock from '@/features/lock/strings/sw.json';
 import messaging from '@/features/messaging/strings/sw.json';
 import paybill from '@/features/paybill/strings/sw.json';
 import payments from '@/features/payments/strings/sw.json';
@@ -35,6 +36,7 @@ export const sw = {
   imports,
   investors,
   loans,
+  lock,
   messaging,
   paybill,
   payments,

@@ -26,7 +26,10 @@ test('a file name cannot leave its directory', async () => {
 test('a failed download returns the error body that was written to the file', async () => {
   BlobUtil.fs.readFile.mockResolvedValue('{"code":"not_found"}');
 
-  expect(await downloadWithStatus(404)).toMatchObject({ status: 404, body: '{"code":"not_found"}' });
+  expect(await downloadWithStatus(404)).toMatchObject({
+    status: 404,
+    body: '{"code":"not_found"}',
+  });
 });
 
 test('a persisted file is in the document directory', async () => {

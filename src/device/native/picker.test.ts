@@ -4,7 +4,10 @@ import ImagePicker from 'react-native-image-crop-picker';
 import { picker } from './picker';
 
 jest.mock('react-native-blob-util', () => jest.requireActual('@test/fakeBlobUtil'));
-jest.mock('react-native-image-crop-picker', () => ({ openCamera: jest.fn(), openPicker: jest.fn() }));
+jest.mock('react-native-image-crop-picker', () => ({
+  openCamera: jest.fn(),
+  openPicker: jest.fn(),
+}));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),

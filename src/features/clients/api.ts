@@ -1,13 +1,22 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { api, pagination } from '@/api/client';
 import type { QueryOf } from '@/api/types';
+import { matchesSearch } from '@/offline/matchesSearch';
+import { useSavedList, useSavedRecord } from '@/offline/savedFallback';
 
 export function useClients(query: QueryOf<'/clients'>) {
-  return api.useInfiniteQuery(
+  const result = api.useInfiniteQuery(
     'get',
     '/clients',
     { params: { query } },
     { ...pagination, placeholderData: keepPreviousData },
+  );
+  return useSavedList(result, ({ clients }) =>
+    clients?.filter(
+      ({ status, fullName, nationalId, phone }) =>
+        status === (query.status ?? status) &&
+        matchesSearch(query.search, [fullName, nationalId], phone),
+    ),
   );
 }
 
@@ -21,7 +30,10 @@ export function useClientCounts(query: QueryOf<'/clients/counts'>) {
 }
 
 export function useClient(clientId: string) {
-  return api.useQuery('get', '/clients/{client_id}', { params: { path: { client_id: clientId } } });
+  const result = api.useQuery('get', '/clients/{client_id}', {
+    params: { path: { client_id: clientId } },
+  });
+  return useSavedRecord(result, ({ clients }) => clients?.find(({ id }) => id === clientId));
 }
 
 export function useCreateClient() {

@@ -26,7 +26,7 @@ export const clientFormSchema = z.object({
 export type ClientFormInput = z.input<typeof clientFormSchema>;
 export type ClientFormOutput = z.output<typeof clientFormSchema>;
 
-export function toClientFormInput(client: Partial<Schemas['ClientDetail']>): ClientFormInput {
+export function toClientFormInput(client: Partial<Schemas['ClientInput']>): ClientFormInput {
   return {
     photoPath: client.photoPath ?? null,
     fullName: client.fullName ?? '',

@@ -6,7 +6,8 @@ import { ClientsScreen } from './screens/ClientsScreen';
 export type ClientsRoutes = {
   Clients: undefined;
   Client: { clientId: string };
-  ClientForm: { clientId?: string } | undefined;
+  /** Edits a client, corrects a rejected draft, or adds a client. */
+  ClientForm: { clientId?: string; draftId?: string } | undefined;
 };
 
 export const clientsScreens: ScreenMap<ClientsRoutes> = {

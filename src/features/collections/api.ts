@@ -1,8 +1,23 @@
 import { api, pagination } from '@/api/client';
 import type { QueryOf } from '@/api/types';
+import { matchesSearch } from '@/offline/matchesSearch';
+import { useSavedList } from '@/offline/savedFallback';
 
 export function useWorklist(query: QueryOf<'/collections/loans'>) {
-  return api.useInfiniteQuery('get', '/collections/loans', { params: { query } }, pagination);
+  const result = api.useInfiniteQuery(
+    'get',
+    '/collections/loans',
+    { params: { query } },
+    pagination,
+  );
+  // The server defines the bands, so a list narrowed to one has no saved form.
+  return useSavedList(result, lists =>
+    query.band
+      ? undefined
+      : lists[query.worklist ?? 'overdue']?.filter(loan =>
+          matchesSearch(query.search, [loan.clientName, loan.accountNo], loan.clientPhone),
+        ),
+  );
 }
 
 export function useWorklistTotals(branchId: string | undefined) {

@@ -1,6 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { api, pagination } from '@/api/client';
 import type { QueryOf, Schemas } from '@/api/types';
+import { matchesSearch } from '@/offline/matchesSearch';
+import { useSavedList, useSavedRecord } from '@/offline/savedFallback';
+import type { QueryState } from '@/ui';
 
 /** The parameters of a route under /loans/{loan_id}. */
 export function buildLoanParams(loanId: string) {
@@ -8,7 +11,19 @@ export function buildLoanParams(loanId: string) {
 }
 
 export function useLoans(query: QueryOf<'/loans'>) {
-  return api.useInfiniteQuery('get', '/loans', { params: { query } }, pagination);
+  const result = api.useInfiniteQuery('get', '/loans', { params: { query } }, pagination);
+  const asksForOpenLoans =
+    query.state?.some(state => ['active', 'overdue'].includes(state)) ?? true;
+  return useSavedList(result, ({ loans }) =>
+    asksForOpenLoans
+      ? loans?.filter(
+          ({ state, clientId, clientName, accountNo, clientPhone }) =>
+            (query.state?.includes(state) ?? true) &&
+            clientId === (query.clientId ?? clientId) &&
+            matchesSearch(query.search, [clientName, accountNo], clientPhone),
+        )
+      : undefined,
+  );
 }
 
 export function useLoanCounts(query: QueryOf<'/loans/counts'>) {
@@ -22,6 +37,18 @@ export function useLoanCounts(query: QueryOf<'/loans/counts'>) {
 
 export function useLoan(loanId: string) {
   return api.useQuery('get', '/loans/{loan_id}', { params: buildLoanParams(loanId) });
+}
+
+/** Has data only while the loan itself cannot be loaded and its summary is saved on the phone. */
+export function useSavedLoan(loanId: string) {
+  const { error, refetch } = useLoan(loanId);
+  const query: QueryState<Schemas['LoanSummary']> = {
+    data: undefined,
+    dataUpdatedAt: 0,
+    error,
+    refetch,
+  };
+  return useSavedRecord(query, ({ loans }) => loans?.find(({ id }) => id === loanId));
 }
 
 export function useLoanActivity(loanId: string) {

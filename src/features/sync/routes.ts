@@ -1,7 +1,8 @@
 import type { ScreenMap } from '@/navigation/types';
+import { SyncScreen } from './screens/SyncScreen';
 
 export type SyncRoutes = {
   Sync: undefined;
 };
 
-export const syncScreens: Partial<ScreenMap<SyncRoutes>> = {};
+export const syncScreens: ScreenMap<SyncRoutes> = { Sync: SyncScreen };

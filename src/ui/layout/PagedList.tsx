@@ -16,7 +16,7 @@ interface RecordListProps<Item> {
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
   /** Scrolls away with the list. */
   header?: ReactNode;
-  empty: ReactElement;
+  empty: ReactElement | null;
   footer?: ReactElement;
   onEndReached?: () => void;
 }

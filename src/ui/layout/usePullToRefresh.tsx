@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { queryClient } from '@/api/queryClient';
+import { refetchScreenQueries } from '@/api/queryClient';
 import { useTheme } from '@/theme';
 
 export function usePullToRefresh() {
@@ -9,7 +9,7 @@ export function usePullToRefresh() {
 
   async function refreshScreen() {
     setIsRefreshing(true);
-    await queryClient.invalidateQueries();
+    await refetchScreenQueries();
     setIsRefreshing(false);
   }
 

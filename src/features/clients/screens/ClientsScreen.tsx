@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { BranchFilter } from '@/features/branches/components/BranchFilter';
+import { DraftList } from '@/features/sync/components/DraftList';
 import { useSearchText } from '@/lib/useSearchText';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { filterDrafts, useDrafts } from '@/offline/drafts';
+import { matchesSearch } from '@/offline/matchesSearch';
 import {
   Button,
   ChipBar,
@@ -29,9 +32,13 @@ export function ClientsScreen() {
   const [status, setStatus] = useState<Schemas['ClientStatus']>();
   const query = useClients({ search, branchId, status });
   const { data: counts } = useClientCounts({ search, branchId });
+  const drafts = filterDrafts(useDrafts(), 'client').filter(({ values }) =>
+    matchesSearch(search, [values.fullName, values.nationalId], values.phone),
+  );
 
   const isFiltered = Boolean(search ?? branchId ?? status);
-  const hasNoClients = !isFiltered && query.isSuccess && listItems(query.data).length === 0;
+  const hasNoClients =
+    !isFiltered && drafts.length === 0 && query.isSuccess && listItems(query.data).length === 0;
   const statusOptions = [
     { value: undefined, label: t('common.all'), count: counts?.total },
     ...STATUSES.map(value => ({ value, label: t(`states.${value}`), count: counts?.[value] })),
@@ -57,6 +64,7 @@ export function ClientsScreen() {
     >
       <PagedList
         query={query}
+        header={drafts.length > 0 && <DraftList drafts={drafts} />}
         renderItem={client => (
           <ClientCard
             client={client}
@@ -64,7 +72,7 @@ export function ClientsScreen() {
           />
         )}
         empty={
-          isFiltered ? (
+          drafts.length > 0 ? null : isFiltered ? (
             <NoMatchesState />
           ) : (
             <EmptyState

@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 import { getToday } from '@/lib/dates';
 import { allowEmpty, amountSchema, noteSchema } from '@/lib/validation';
+import { useSendOrSaveDraft } from '@/offline/useSendOrSaveDraft';
 import {
   AmountField,
   Chip,
@@ -37,6 +40,8 @@ export function FollowUpSheet({ loanId, subtitle, onClose }: FollowUpSheetProps)
   const { control } = form;
   const hasPromise = useWatch({ control, name: 'promiseDate' }) !== '';
   const createFollowUp = useCreateFollowUp();
+  const sendOrSaveDraft = useSendOrSaveDraft();
+  const [id] = useState(() => generateUuid());
 
   function appendToNote(sentence: string) {
     const note = `${form.getValues('note').trim()} ${sentence}. `.trimStart();
@@ -45,13 +50,19 @@ export function FollowUpSheet({ loanId, subtitle, onClose }: FollowUpSheetProps)
 
   async function save({ note, promiseDate, promiseAmount }: z.output<typeof schema>) {
     const promise = promiseDate ? { promiseDate, promiseAmount } : {};
-    await createFollowUp.mutateAsync({ body: { loanId, note, ...promise } });
-    showToast(t('collections.followUps.saved'));
+    const body = { id, loanId, note, ...promise };
+    const values = { ...body, createdAt: new Date().toISOString() };
+    const followUp = await sendOrSaveDraft(
+      { id, type: 'follow_up', title: subtitle ?? t('sync.types.follow_up'), values },
+      () => createFollowUp.mutateAsync({ body }),
+    );
+    showToast(t(followUp ? 'collections.followUps.saved' : 'sync.draftSaved'));
     onClose();
   }
 
   return (
     <FormSheet
+      worksOffline
       title={t('collections.followUps.add')}
       subtitle={subtitle}
       form={form}

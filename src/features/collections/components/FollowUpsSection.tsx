@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedSection, Section } from '@/ui';
 import { useFollowUps } from '../api';
+import { ClientFollowUpDrafts, FollowUpDrafts } from './FollowUpDrafts';
 import { FollowUpRow } from './FollowUpRow';
 import { FollowUpSheet } from './FollowUpSheet';
 
@@ -18,6 +19,8 @@ export function FollowUpsSection({ loanId, clientId }: FollowUpsSectionProps) {
   const addAction = { label: t('collections.followUps.add'), onPress: () => setIsAdding(true) };
   return (
     <Section title={t('collections.followUps.title')} action={loanId ? addAction : undefined}>
+      {loanId && <FollowUpDrafts loanIds={[loanId]} />}
+      {clientId && <ClientFollowUpDrafts clientId={clientId} />}
       <PagedSection
         query={query}
         renderItem={followUp => <FollowUpRow followUp={followUp} showsLoan={!loanId} />}

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 import type { LocalFile } from '@/device/Device';
 import { useUploadAttachment } from '@/features/files/api';
 import { AttachmentCard } from '@/features/files/components/AttachmentCard';
 import { FileSourceSheet } from '@/features/files/components/FileSourceSheet';
 import { requireText } from '@/lib/validation';
+import { useSendOrSaveDraft } from '@/offline/useSendOrSaveDraft';
 import { Chip, ChipBar, Column, FormSheet, Notice, showToast, TextField, useZodForm } from '@/ui';
 import { useAttachDocument, type DocumentOwner } from '../api';
 
@@ -41,16 +43,26 @@ function DocumentNameSheet({
   const form = useZodForm(schema, { name: '' });
   const uploadAttachment = useUploadAttachment();
   const attachment = useAttachDocument();
+  const sendOrSaveDraft = useSendOrSaveDraft();
   const suggestedNames = t(`documents.suggestedNames.${owner.ownerType}`, { returnObjects: true });
 
   async function attachDocument({ name }: z.output<typeof schema>) {
-    await attachment.mutateAsync({ body: { ...owner, name, path: await uploadAttachment(file) } });
-    showToast(t('documents.attached'));
+    const values = { ...owner, name };
+    // Only a failed upload becomes a draft. Once the file is stored, the form's own retry is safe.
+    const path = await sendOrSaveDraft(
+      { id: generateUuid(), type: 'document', title: name, values, file },
+      () => uploadAttachment(file),
+    );
+    if (path) {
+      await attachment.mutateAsync({ body: { ...values, path } });
+    }
+    showToast(t(path ? 'documents.attached' : 'sync.draftSaved'));
     onClose();
   }
 
   return (
     <FormSheet
+      worksOffline
       title={t('documents.add')}
       form={form}
       submitLabel={t('documents.upload')}

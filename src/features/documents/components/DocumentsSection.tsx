@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
+import { DraftList } from '@/features/sync/components/DraftList';
+import { filterDrafts, useDrafts } from '@/offline/drafts';
 import { Button, Column, EmptyState, listItems, PagedSection } from '@/ui';
 import { useDocuments, type DocumentOwner } from '../api';
 import { AttachDocumentSheet } from './AttachDocumentSheet';
@@ -11,6 +13,9 @@ import { DocumentRow } from './DocumentRow';
 export function DocumentsSection(owner: DocumentOwner) {
   const { t } = useTranslation();
   const query = useDocuments(owner);
+  const drafts = filterDrafts(useDrafts(), 'document').filter(
+    ({ values }) => values.ownerId === owner.ownerId,
+  );
   const [isAttaching, setIsAttaching] = useState(false);
   const [selectedDocument, setSelectedDocument] = useState<Schemas['DocumentSummary'] | null>(null);
   const addAction = {
@@ -20,6 +25,7 @@ export function DocumentsSection(owner: DocumentOwner) {
   } as const;
   return (
     <Column gap="md">
+      <DraftList drafts={drafts} />
       <PagedSection
         query={query}
         renderItem={document => (
@@ -34,7 +40,7 @@ export function DocumentsSection(owner: DocumentOwner) {
           />
         }
       />
-      {listItems(query.data).length > 0 && (
+      {(query.isError || listItems(query.data).length > 0) && (
         <Column align="flex-start">
           <Button variant="tinted" {...addAction} />
         </Column>

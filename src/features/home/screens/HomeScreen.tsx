@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '@/api/currentUser';
 import { BranchFilter } from '@/features/branches/components/BranchFilter';
 import { HrHomeSection } from '@/features/hr/components/HrHomeSection';
+import { UnsentNotice } from '@/features/sync/components/UnsentNotice';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { Logo, Row, Screen, ScrollBody } from '@/ui';
 import { Dashboard } from '../components/Dashboard';
@@ -27,6 +28,7 @@ export function HomeScreen() {
           <Greeting />
           {canViewLoans && <BranchFilter value={branchId} onChange={setBranchId} />}
         </Row>
+        <UnsentNotice />
         {canViewLoans ? <Dashboard branchId={branchId} /> : <HrHomeSection />}
       </ScrollBody>
     </Screen>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useConnectionStatus } from '@/api/connection';
 import type { Schemas } from '@/api/types';
+import { DraftList } from '@/features/sync/components/DraftList';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   Button,
@@ -10,9 +10,8 @@ import {
   RecordList,
   SectionHeader,
   showErrorToast,
-  showToast,
 } from '@/ui';
-import { useMarkAttendance } from '../api';
+import { useAttendanceDrafts, useSaveAttendance } from '../offlineAttendance';
 import type { UnsavedMarks } from '../useUnsavedMarks';
 import { AttendanceCard } from './AttendanceCard';
 
@@ -25,8 +24,8 @@ interface AttendanceListProps {
 export function AttendanceList({ sheet, unsavedMarks }: AttendanceListProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const markAttendance = useMarkAttendance();
-  const isOffline = useConnectionStatus() === 'offline';
+  const { saveAttendance, isSaving } = useSaveAttendance(sheet.date);
+  const drafts = useAttendanceDrafts(sheet.date);
   const rows = sheet.rows.map(row => ({
     ...row,
     id: row.employeeId,
@@ -37,9 +36,8 @@ export function AttendanceList({ sheet, unsavedMarks }: AttendanceListProps) {
 
   async function saveMarks(marks: Schemas['AttendanceMark'][]) {
     try {
-      await markAttendance.mutateAsync({ params: { path: { day: sheet.date } }, body: { marks } });
+      await saveAttendance(marks);
       unsavedMarks.removeSaved(marks);
-      showToast(t('hr.attendance.saved'));
     } catch (error) {
       showErrorToast(error);
     }
@@ -66,6 +64,7 @@ export function AttendanceList({ sheet, unsavedMarks }: AttendanceListProps) {
         header={
           rows.length > 0 && (
             <>
+              <DraftList drafts={drafts} />
               {rows.some(row => row.locked) && <Notice message={t('hr.attendance.locked')} />}
               <SectionHeader
                 title={t('hr.employeeCount', { count: rows.length })}
@@ -103,16 +102,14 @@ export function AttendanceList({ sheet, unsavedMarks }: AttendanceListProps) {
                 ? 'hr.attendance.allPresent'
                 : 'hr.attendance.restPresent',
             )}
-            isLoading={markAttendance.isPending}
-            isDisabled={isOffline}
+            isLoading={isSaving}
             onPress={markRestPresent}
           />
         )}
         {changedMarks.length > 0 && (
           <Button
             label={t('hr.attendance.saveChanges', { count: changedMarks.length })}
-            isLoading={markAttendance.isPending}
-            isDisabled={isOffline}
+            isLoading={isSaving}
             onPress={() => saveMarks(changedMarks)}
           />
         )}

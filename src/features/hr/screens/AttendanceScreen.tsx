@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getToday } from '@/lib/dates';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useSavedRecord } from '@/offline/savedFallback';
 import {
   DiscardSheet,
   EmptyState,
@@ -15,14 +16,20 @@ import {
 import { useAttendanceSheet } from '../api';
 import { AttendanceList } from '../components/AttendanceList';
 import { DayToolbar } from '../components/DayToolbar';
+import { applyDrafts, buildBlankSheet, useAttendanceDrafts } from '../offlineAttendance';
 import { useUnsavedMarks } from '../useUnsavedMarks';
 
 export function AttendanceScreen({ route }: RouteProps<'Attendance'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const date = route.params?.date ?? getToday();
-  const query = useAttendanceSheet(date);
-  const sheet = getVisibleData(query);
+  const query = useSavedRecord(
+    useAttendanceSheet(date),
+    ({ employees }) => employees && buildBlankSheet(date, employees),
+  );
+  const drafts = useAttendanceDrafts(date);
+  const storedSheet = getVisibleData(query);
+  const sheet = storedSheet && applyDrafts(storedSheet, drafts);
   const unsavedMarks = useUnsavedMarks(date);
   const hasUnsavedChanges = unsavedMarks.listChanges(sheet?.rows ?? []).length > 0;
   const [requestedDate, setRequestedDate] = useState<string | null>(null);

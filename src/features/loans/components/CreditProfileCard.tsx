@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isConnectionError } from '@/api/ApiError';
 import { isZero } from '@/lib/money';
 import { Button, Card, Column, Divider, Money, ProgressBar, QueryView, Row, Text } from '@/ui';
 import { useCreditProfile } from '../api';
@@ -13,6 +14,10 @@ interface CreditProfileCardProps {
 export function CreditProfileCard({ clientId, onAdjustLimit }: CreditProfileCardProps) {
   const { t } = useTranslation();
   const query = useCreditProfile(clientId);
+  // Offline, the banner already explains why this card is missing.
+  if (!query.data && isConnectionError(query.error)) {
+    return null;
+  }
   return (
     <QueryView query={query} skeletonRowCount={1}>
       {({ availableLimit, canBorrow, creditLimit, limitUsedPct, score }) => (

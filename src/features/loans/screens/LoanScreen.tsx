@@ -7,12 +7,13 @@ import { DocumentsSection } from '@/features/documents/components/DocumentsSecti
 import { PaymentsSection } from '@/features/payments/components/PaymentsSection';
 import type { RouteProps } from '@/navigation/types';
 import { getVisibleData, QueryView, Screen, ScrollBody, UnderlinedTabs } from '@/ui';
-import { useLoan } from '../api';
+import { useLoan, useSavedLoan } from '../api';
 import { hasMenuItems, LoanActionButtons, LoanMenuSheet } from '../components/actions/LoanActions';
 import { LoanActionSheet } from '../components/actions/LoanActionSheet';
 import { ActivityTimeline } from '../components/detail/ActivityTimeline';
 import { LoanOverview } from '../components/detail/LoanOverview';
 import { LoanSchedule } from '../components/detail/LoanSchedule';
+import { SavedLoanView } from '../components/detail/SavedLoanView';
 
 type Loan = Schemas['LoanDetail'];
 
@@ -35,9 +36,18 @@ export function LoanScreen({ route }: RouteProps<'Loan'>) {
   const { permissions } = useCurrentUser();
   const query = useLoan(route.params.loanId);
   const loan = getVisibleData(query);
+  const savedQuery = useSavedLoan(route.params.loanId);
   const [tab, setTab] = useState<Tab>('overview');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [action, setAction] = useState<Schemas['LoanActionName'] | null>(null);
+
+  if (!loan && savedQuery.data) {
+    return (
+      <Screen title={t('loans.detail.title', { accountNo: savedQuery.data.accountNo })}>
+        <SavedLoanView query={savedQuery} />
+      </Screen>
+    );
+  }
 
   const menuButton = {
     icon: 'dots-vertical',

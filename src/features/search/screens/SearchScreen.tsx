@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnectionStatus } from '@/api/connection';
 import { useSearchText } from '@/lib/useSearchText';
 import { ChipBar, ChipOptions, Screen, SearchBox } from '@/ui';
 import { MIN_SEARCH_LENGTH } from '../api';
@@ -11,10 +12,14 @@ import { useResultKinds, type ResultKind } from '../kinds';
 export function SearchScreen() {
   const { t } = useTranslation();
   const { box, search = '' } = useSearchText();
-  const [kind, setKind] = useState<ResultKind>();
+  const kinds = useResultKinds();
+  const [selectedKind, setKind] = useState<ResultKind>();
+  // The combined search needs the server, but each list can be searched on the phone.
+  const isOnline = useConnectionStatus() === 'online';
+  const kind = selectedKind ?? (isOnline ? undefined : kinds[0]);
   const options = [
     { value: undefined, label: t('common.all') },
-    ...useResultKinds().map(value => ({ value, label: t(`search.kinds.${value}`) })),
+    ...kinds.map(value => ({ value, label: t(`search.kinds.${value}`) })),
   ];
   const isSearching = search.length >= MIN_SEARCH_LENGTH;
   return (

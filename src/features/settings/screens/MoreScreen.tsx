@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@/api/currentUser';
 import { SignOutSheet } from '@/features/auth/components/SignOutSheet';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useDrafts } from '@/offline/drafts';
 import { Avatar, Card, Column, Icon, MenuRow, Row, RowGroup, Screen, ScrollBody, Text } from '@/ui';
 import { useOverdueLoanCount } from '../api';
 import { LinkSection } from '../components/LinkSection';
@@ -13,6 +14,7 @@ export function MoreScreen() {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const { data: overdueCount } = useOverdueLoanCount();
+  const drafts = useDrafts();
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <Screen
@@ -44,7 +46,12 @@ export function MoreScreen() {
         <LinkSection title={t('settings.sections.money')} links={moneyLinks} tone="info" />
         <LinkSection title={t('settings.sections.people')} links={peopleLinks} tone="warning" />
         <LinkSection title={t('settings.sections.records')} links={recordLinks} tone="success" />
-        <LinkSection title={t('settings.sections.app')} links={appLinks} tone="muted" />
+        <LinkSection
+          title={t('settings.sections.app')}
+          links={appLinks}
+          tone="muted"
+          counts={{ Sync: drafts.length }}
+        />
         <RowGroup>
           <MenuRow
             hidesChevron

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServerUrl } from '@/features/auth/api';
+import { LockSetting } from '@/features/lock/components/LockSetting';
 import { updatePreferences, usePreferences } from '@/lib/preferences';
 import { Card, Field, Screen, ScrollBody, Section, SegmentedControl, Text } from '@/ui';
 import { version } from '../../../../package.json';
@@ -36,6 +37,7 @@ export function SettingsScreen() {
               />
             </Field>
           </Card>
+          <LockSetting />
         </Section>
         <LinkSection
           title={t('settings.sections.institution')}
