@@ -22,16 +22,8 @@ export function RoleTabs() {
       )}
     >
       {tabs.map(name => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={(signedInScreens[name] ?? Missing) as ComponentType}
-        />
+        <Tab.Screen key={name} name={name} component={signedInScreens[name] as ComponentType} />
       ))}
     </Tab.Navigator>
   );
-}
-
-function Missing() {
-  return null;
 }

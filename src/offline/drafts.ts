@@ -105,6 +105,13 @@ export async function saveDraft(device: Device, authorId: string, draft: NewDraf
   }
 }
 
+/** A document is uploaded again, because the server deletes an upload that stays unclaimed. */
+export function retryDraft({ rejection, ...draft }: Draft): Promise<void> {
+  return writeDraft(
+    draft.type === 'document' ? { ...draft, values: { ...draft.values, path: undefined } } : draft,
+  );
+}
+
 export function findDraft(id: string): Draft | undefined {
   return useDraftStore.getState().drafts.find(draft => draft.id === id);
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useWatch, type FieldValues } from 'react-hook-form';
+import { useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../controls/Button';
+import { Button, type ButtonProps } from '../controls/Button';
 import { Notice } from '../display/Notice';
 import { Sheet, type SheetProps } from '../sheets/Sheet';
 import { DiscardSheet } from './DiscardSheet';
@@ -22,11 +22,6 @@ export function FormSheet<Input extends FieldValues, Output>(props: FormSheetPro
   const { t } = useTranslation();
   const { submit, notice, isBlocked, isDirty, isSubmitting } = useFormSubmit(props);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const label = useWatch({
-    control: form.control,
-    compute: (values: Input) =>
-      typeof submitLabel === 'function' ? submitLabel(values) : undefined,
-  });
 
   function requestClose() {
     if (isSubmitting) {
@@ -47,9 +42,10 @@ export function FormSheet<Input extends FieldValues, Output>(props: FormSheetPro
         onClose={requestClose}
         isDraggable={!isDirty && !isSubmitting}
         actions={
-          <Button
+          <SubmitButton
+            control={form.control}
             variant={isDestructive ? 'danger' : 'primary'}
-            label={typeof submitLabel === 'string' ? submitLabel : (label ?? t('common.save'))}
+            label={submitLabel ?? t('common.save')}
             isLoading={isSubmitting}
             isDisabled={isBlocked}
             onPress={submit}
@@ -64,4 +60,16 @@ export function FormSheet<Input extends FieldValues, Output>(props: FormSheetPro
       )}
     </>
   );
+}
+
+interface SubmitButtonProps<Input extends FieldValues, Output> extends Omit<ButtonProps, 'label'> {
+  control: Control<Input, unknown, Output>;
+  label: string | ((values: Input) => string);
+}
+
+/** Watches the form's values itself, so that typing renders only the button. */
+function SubmitButton<Input extends FieldValues, Output>(props: SubmitButtonProps<Input, Output>) {
+  const { control, label, ...button } = props;
+  const values = useWatch({ control, compute: (input: Input) => input });
+  return <Button {...button} label={typeof label === 'string' ? label : label(values)} />;
 }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDefaultBranchId } from '@/features/branches/api';
 import { BranchField } from '@/features/branches/components/BranchField';
@@ -28,16 +27,10 @@ interface ClientFormProps {
 
 export function ClientForm({ defaultValues, isBranchFixed, ...screen }: ClientFormProps) {
   const { t } = useTranslation();
-  const form = useZodForm(clientFormSchema, defaultValues);
+  const defaultBranchId = useDefaultBranchId();
+  const branchId = defaultValues.branchId || defaultBranchId;
+  const form = useZodForm(clientFormSchema, { ...defaultValues, branchId });
   const { control } = form;
-
-  // The branches can load after the form opens.
-  const onlyBranchId = useDefaultBranchId();
-  useEffect(() => {
-    if (onlyBranchId && !isBranchFixed) {
-      form.resetField('branchId', { defaultValue: onlyBranchId });
-    }
-  }, [form, isBranchFixed, onlyBranchId]);
 
   return (
     <FormScreen form={form} {...screen}>

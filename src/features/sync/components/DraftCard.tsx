@@ -4,7 +4,7 @@ import { useDevice } from '@/device/DeviceContext';
 import { translateErrorCode } from '@/i18n/describeError';
 import { formatInstant } from '@/lib/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { removeDraft, writeDraft, type Draft, type DraftRejection } from '@/offline/drafts';
+import { removeDraft, retryDraft, type Draft, type DraftRejection } from '@/offline/drafts';
 import {
   Badge,
   Button,
@@ -44,7 +44,7 @@ export function DraftCard({ draft }: { draft: Draft }) {
   };
   const retryAction = {
     label: t('common.tryAgain'),
-    onPress: () => writeDraft({ ...draft, rejection: undefined }).catch(showErrorToast),
+    onPress: () => retryDraft(draft).catch(showErrorToast),
   };
 
   return (
