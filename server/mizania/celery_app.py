@@ -9,7 +9,6 @@ from mizania.core.database import create_database_engine, create_session_factory
 from mizania.core.jobs import JobContext, PeriodicJob
 from mizania.core.settings import Settings
 from mizania.files import tasks as files_tasks
-from mizania.imports import tasks as imports_tasks
 from mizania.integrations import Integrations
 from mizania.mail import tasks as mail_tasks
 from mizania.messaging import tasks as messaging_tasks
@@ -30,7 +29,6 @@ def create_celery_app(settings: Settings, integrations: Integrations) -> Celery:
         *messaging_tasks.list_jobs(context, integrations.sms_gateway),
         *paybill_tasks.list_jobs(context),
         *collections_tasks.list_jobs(context),
-        *imports_tasks.list_jobs(context),
     ]
     for job in jobs:
         _schedule_job(app, job)

@@ -22,6 +22,7 @@ _NAME_COLUMNS_BY_TABLE = {
     "expense_categories": "name",
     "expenses": "payee",
     "files": "name",
+    "imports": "file_name",
     "institutions": "name",
     "investors": "name",
     "loan_products": "name",
@@ -32,6 +33,7 @@ _NAME_COLUMNS_BY_TABLE = {
     "payroll_runs": "month",
     "sms_templates": "name",
     "staff_users": "name",
+    "statement_rows": "receipt_no",
     "tickets": "subject",
 }
 
@@ -41,6 +43,7 @@ _PARENT_COLUMNS_BY_TABLE = {
     "credit_withdrawals": "loan_id",
     "follow_ups": "loan_id",
     "investor_transactions": "investor_id",
+    "opening_balances": "branch_id",
     "payslips": "employee_id",
     "sms_messages": "client_id",
     "ticket_replies": "ticket_id",

@@ -25,7 +25,14 @@ from mizania.messaging.models import SmsEvent
 from mizania.messaging.outbox import LoanNotice, queue_template_messages
 from mizania.messaging.placeholders import LoanFigures
 
-_LOAN_COLUMNS = (Loan.client_id, Loan.account_no, Loan.grace_days, Loan.balance, Loan.arrears)
+_LOAN_COLUMNS = (
+    Loan.client_id,
+    Loan.account_no,
+    Loan.grace_days,
+    Loan.balance,
+    Loan.arrears,
+    Loan.cutover_on,
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -68,7 +75,8 @@ def queue_reminders(session: Session, actor: Actor, loan_ids: Sequence[UUID]) ->
         reminder
         for loan, installment in unpaid_installments
         for reminder in _schedule_reminders(rule, loan, installment, today)
-        if reminder.scheduled_on <= today
+        # Reminders up to an imported loan's cutover were the previous system's to send.
+        if (loan.cutover_on or date.min) < reminder.scheduled_on <= today
     ]
     reminders.sort(key=attrgetter("loan_id", "scheduled_on"))
     queued_count = 0

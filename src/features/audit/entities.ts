@@ -28,6 +28,7 @@ export const iconsByEntity: Record<keyof typeof strings.entities, IconName> = {
   user: 'account-key-outline',
   branch: 'map-marker-outline',
   loan_product: 'percent-outline',
+  import: 'database-import-outline',
   institution: 'domain',
 };
 

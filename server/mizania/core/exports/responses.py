@@ -31,14 +31,14 @@ def describe_download(*media_types: str) -> dict[int | str, dict[str, Any]]:
 
 
 def create_csv_response(tables: Sequence[Table], *, filename: str) -> StreamingResponse:
-    return _create_download(partial(write_csv, tables), CSV_MEDIA_TYPE, filename)
+    return create_download_response(partial(write_csv, tables), CSV_MEDIA_TYPE, filename)
 
 
 def create_pdf_response(document: Document, *, filename: str) -> StreamingResponse:
-    return _create_download(partial(write_pdf, document), PDF_MEDIA_TYPE, filename)
+    return create_download_response(partial(write_pdf, document), PDF_MEDIA_TYPE, filename)
 
 
-def _create_download(
+def create_download_response(
     write_content: Callable[[IO[bytes]], None], media_type: str, filename: str
 ) -> StreamingResponse:
     with ExitStack() as close_on_failure:

@@ -1,0 +1,106 @@
+"""Imports running loans as at the end of a cutover day, against opening equity."""
+
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy.orm import Session
+
+from mizania.audit.recording import create_records
+from mizania.clients.models import Client
+from mizania.core.actor import Actor
+from mizania.core.clock import get_start_of_day
+from mizania.core.database import raise_on_duplicate
+from mizania.core.errors import ConflictError
+from mizania.core.money import ZERO
+from mizania.core.scope import select_in_scope
+from mizania.imports.errors import NoRowsError
+from mizania.imports.layouts import LOAN_COLUMNS
+from mizania.imports.models import ImportKind
+from mizania.imports.running_loans import RunningLoan, RunningLoanReader
+from mizania.imports.runs import (
+    ImportFile,
+    lock_imports,
+    record_import,
+    report_progress,
+    split_into_batches,
+)
+from mizania.imports.schemas.results import LoanImportResult, LoanImportTotals
+from mizania.imports.spreadsheets.table import Table
+from mizania.ledger.periods import OpenPeriod, get_open_period
+from mizania.loans.application import build_loan
+from mizania.loans.models import Loan
+from mizania.loans.position import LoanPosition, LoanState
+from mizania.loans.recompute import recompute_loans
+
+
+def import_loans(
+    session: Session, actor: Actor, *, file: ImportFile, cutover_on: date, dry_run: bool
+) -> LoanImportResult:
+    table = Table(file.content, LOAN_COLUMNS)
+    if not table.sheet.rows:
+        raise NoRowsError("file has no row under its header")
+    if not dry_run:
+        lock_imports(session, actor)
+    period = get_open_period(session, actor)
+    period.check_date(cutover_on, field="cutoverDate")
+    reader = RunningLoanReader(session, actor, cutover_on)
+    accepted: list[RunningLoan] = []
+    totals = LoanImportTotals()
+    for loan, position in filter(None, map(reader.read_row, table.read_rows())):
+        accepted.append(loan)
+        _add_to_totals(totals, loan, position)
+    if table.error_count and not dry_run:
+        accepted, totals = [], LoanImportTotals()
+    result = LoanImportResult(
+        **dict(table.build_report()),
+        accepted_count=len(accepted),
+        skipped_count=reader.skipped_count,
+        totals=totals,
+    )
+    if accepted and not dry_run:
+        with report_progress(session, actor, len(accepted)) as progress:
+            for batch in split_into_batches(accepted):
+                _store_loans(session, actor, period, batch)
+                progress.advance(len(batch))
+        record_import(session, actor, ImportKind.LOANS, file, result, cutover_on=cutover_on)
+    return result
+
+
+def _add_to_totals(totals: LoanImportTotals, loan: RunningLoan, position: LoanPosition) -> None:
+    totals.principal += loan.figures.principal
+    totals.paid += loan.figures.opening_paid
+    totals.principal_outstanding += position.principal_outstanding
+    totals.penalty_due += position.penalty_due
+    totals.balance += position.balance
+    totals.arrears += position.arrears
+    totals.credit += position.credit
+    totals.overdue_count += position.state is LoanState.OVERDUE
+    totals.closed_count += position.state is LoanState.CLOSED
+
+
+def _store_loans(
+    session: Session, actor: Actor, period: OpenPeriod, batch: Sequence[RunningLoan]
+) -> None:
+    client_ids = {running.figures.client_id for running in batch}
+    clients = session.scalars(select_in_scope(actor, Client).where(Client.id.in_(client_ids)))
+    clients_by_id = {client.id: client for client in clients}
+    loans = [_build_loan(actor, clients_by_id[item.figures.client_id], item) for item in batch]
+    with raise_on_duplicate(ConflictError("an accountNo was issued while the import ran")):
+        create_records(session, actor, loans, action="loan.imported")
+    recompute_loans(session, actor, period, loans)
+
+
+def _build_loan(actor: Actor, client: Client, running: RunningLoan) -> Loan:
+    quote, figures = running.build_quote(), running.figures
+    loan = build_loan(client, quote, account_no=running.account_no)
+    loan.purpose = running.purpose
+    # Whatever fee was charged belongs to the lender's earlier books.
+    loan.fee = loan.fee_pct = ZERO
+    loan.disbursed_on = figures.disbursed_on
+    loan.disbursed_at = get_start_of_day(figures.disbursed_on, actor.timezone)
+    loan.cutover_on = running.cutover_on
+    loan.opening_paid = figures.opening_paid
+    loan.opening_penalty = figures.opening_penalty
+    # Set here so that `recompute_loans` logs and announces no change of state.
+    loan.state = running.compute_position(quote, actor.today).state
+    return loan

@@ -1,3 +1,0 @@
-from mizania.core.routing import create_router
-
-router = create_router("imports")
