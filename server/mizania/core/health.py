@@ -6,14 +6,15 @@ from typing import Literal
 
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
 
 from mizania.core.errors import ServiceUnavailableError
 from mizania.core.migrations import MIGRATIONS_DIRECTORY
-from mizania.core.routing import AppSettings
+from mizania.core.routing import AppSettings, DatabaseSession, create_router
 from mizania.core.schemas import ApiModel
 
-router = APIRouter(tags=["health"])
+liveness_router = APIRouter(tags=["health"])
+readiness_router = create_router("health")
 
 
 class HealthStatus(ApiModel):
@@ -21,17 +22,16 @@ class HealthStatus(ApiModel):
     status: Literal["ok"] = "ok"
 
 
-@router.get("/health")
+@liveness_router.get("/health")
 async def get_health() -> HealthStatus:
     """The process answers. It accepts Paybill receipts even while the database is down."""
     return HealthStatus()
 
 
-@router.get("/ready")
-def get_readiness(request: Request, settings: AppSettings) -> HealthStatus:
+@readiness_router.get("/ready")
+def get_readiness(session: DatabaseSession, settings: AppSettings) -> HealthStatus:
     """The database answers and is migrated, and the storage directory is writable."""
-    with request.app.state.engine.connect() as connection:
-        revision = MigrationContext.configure(connection).get_current_revision()
+    revision = MigrationContext.configure(session.connection()).get_current_revision()
     if revision != _get_head_revision():
         raise ServiceUnavailableError(
             f"database revision is {revision}, expected {_get_head_revision()}; "

@@ -2,9 +2,11 @@
 
 import hmac
 from collections.abc import Callable, Coroutine
+from functools import partial
 from typing import Annotated, Any
 from uuid import UUID
 
+import anyio
 from fastapi import APIRouter, Depends, Request, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
@@ -13,6 +15,7 @@ from sqlalchemy.orm import Session
 from mizania.core.errors import InvalidInputError
 from mizania.core.idempotency import IdempotencyRecord, claim_idempotency_key
 from mizania.core.settings import Settings
+from mizania.core.watchdog import DatabaseWatchdog
 
 MAX_IDEMPOTENCY_KEY_LENGTH = 200
 
@@ -69,9 +72,7 @@ class TransactionalRoute(APIRoute):
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()
 
-        async def handle_in_transaction(request: Request) -> Response:
-            # Read first, so that a slow upload does not hold a database connection.
-            body = await request.body()
+        async def handle_in_transaction(request: Request, body: bytes) -> Response:
             # Requests wait here, not in threads: threads blocked on the connection pool
             # would starve the requests that hold its connections.
             async with request.app.state.transaction_semaphore:
@@ -80,12 +81,19 @@ class TransactionalRoute(APIRoute):
                     response = await handle_request(request)
                     await run_in_threadpool(transaction.commit, response)
                 except BaseException:
-                    await run_in_threadpool(transaction.session.close)
+                    with anyio.CancelScope(shield=True):
+                        await run_in_threadpool(transaction.session.close)
                     raise
                 transaction.session.close()
                 return response
 
-        return handle_in_transaction
+        async def handle_with_watchdog(request: Request) -> Response:
+            # Read first, so that a slow upload does not hold a database connection.
+            body = await request.body()
+            watchdog: DatabaseWatchdog = request.app.state.database_watchdog
+            return await watchdog.run_request(partial(handle_in_transaction, request, body))
+
+        return handle_with_watchdog
 
 
 def create_router(tag: str) -> APIRouter:

@@ -8,7 +8,7 @@ from typing import Protocol
 import psycopg
 from psycopg import sql
 
-from mizania.core.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
+from mizania.core.database import CONNECT_TIMEOUT_SECONDS, KEEPALIVE_OPTIONS, format_libpq_url
 from mizania.events.publishing import CHANNEL, LiveEvent
 
 logger = logging.getLogger(__name__)
@@ -35,16 +35,13 @@ async def listen_for_events(database_url: str, sink: EventSink) -> None:
 
 
 async def _forward_events(database_url: str, sink: EventSink) -> None:
-    url = parse_database_url(database_url).set(drivername="postgresql")
     async with await psycopg.AsyncConnection.connect(
-        url.render_as_string(hide_password=False),
+        format_libpq_url(database_url),
         autocommit=True,
         application_name=APPLICATION_NAME,
         connect_timeout=CONNECT_TIMEOUT_SECONDS,
         # This connection never writes, so only keepalives reveal that its server is gone.
-        keepalives_idle=30,
-        keepalives_interval=10,
-        keepalives_count=3,
+        **KEEPALIVE_OPTIONS,
     ) as connection:
         await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(CHANNEL)))
         await sink.emit_resumption()
