@@ -41,6 +41,7 @@ def _configure_state_directory(app: Celery, settings: Settings) -> None:
     queue_directory.mkdir(parents=True, exist_ok=True)
     app.conf.beat_schedule_filename = str(directory / "beat-schedule")
     if settings.celery_broker_url.startswith("filesystem://"):
+        app.conf.broker_transport = "mizania.core.file_broker:TolerantTransport"
         app.conf.worker_enable_remote_control = False
         app.conf.broker_transport_options = {
             "data_folder_in": str(queue_directory),
