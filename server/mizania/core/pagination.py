@@ -8,6 +8,7 @@ from typing import Any, Generic, TypeVar
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
 from mizania.core.errors import InvalidInputError
@@ -15,6 +16,8 @@ from mizania.core.schemas import ApiModel, ShortText
 
 ItemT = TypeVar("ItemT")
 ConvertedT = TypeVar("ConvertedT")
+
+_FORGED_CURSOR_MESSAGE = "cursor was not issued by this route"
 
 
 class PageQuery(ApiModel):
@@ -59,11 +62,17 @@ def fetch_page(
     if query.cursor:
         position = _decode_cursor(query.cursor, [item.python_type for item in sort_key.type.types])
         statement = statement.where(sort_key < position if descending else sort_key > position)
-    rows = session.execute(
-        statement.add_columns(*order_by)
-        .order_by(*(column.desc() if descending else column for column in order_by))
-        .limit(query.limit + 1)
-    ).all()
+    try:
+        rows = session.execute(
+            statement.add_columns(*order_by)
+            .order_by(*(column.desc() if descending else column for column in order_by))
+            .limit(query.limit + 1)
+        ).all()
+    except DataError as error:
+        # A forged cursor can hold what its column cannot, such as NUL or a 100-bit integer.
+        if query.cursor:
+            raise InvalidInputError(_FORGED_CURSOR_MESSAGE, field="cursor") from error
+        raise
     page_rows = rows[: query.limit]
     next_cursor = _encode_cursor(page_rows[-1][1:]) if len(rows) > query.limit else None
     return ResultPage([row[0] for row in page_rows], next_cursor)
@@ -81,4 +90,4 @@ def _decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[object, ..
             for value_type, value in zip(value_types, values, strict=True)
         )
     except (ValueError, TypeError) as error:
-        raise InvalidInputError("cursor was not issued by this route", field="cursor") from error
+        raise InvalidInputError(_FORGED_CURSOR_MESSAGE, field="cursor") from error

@@ -5,6 +5,7 @@ from decimal import Decimal
 from typing import Annotated
 
 from pydantic import (
+    AfterValidator,
     AwareDatetime,
     BaseModel,
     ConfigDict,
@@ -16,6 +17,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 MAX_AMOUNT = 1_000_000_000
+MAX_EXPONENT = 18
 
 
 class ApiModel(BaseModel):
@@ -37,6 +39,14 @@ def _serialize_percentage(percentage: Decimal) -> str:
     return f"{percentage.normalize():f}"
 
 
+def _check_exponent(number: Decimal) -> Decimal:
+    """`decimal_places` admits "0e-999999" and "1e-9999999", which overflow PostgreSQL's NUMERIC."""
+    if abs(int(number.as_tuple().exponent)) > MAX_EXPONENT:
+        raise ValueError(f"the exponent must be between -{MAX_EXPONENT} and {MAX_EXPONENT}")
+    return number
+
+
+_BOUNDED_EXPONENT = AfterValidator(_check_exponent)
 _DECIMAL_STRING = WithJsonSchema({"type": "string", "pattern": r"^-?\d+(\.\d+)?$"})
 
 Money = Annotated[Decimal, PlainSerializer(_serialize_money, when_used="json"), _DECIMAL_STRING]
@@ -45,11 +55,17 @@ Percent = Annotated[
 ]
 
 NonNegativeAmount = Annotated[
-    Decimal, Field(ge=0, le=MAX_AMOUNT, decimal_places=2), _DECIMAL_STRING
+    Decimal, Field(ge=0, le=MAX_AMOUNT, decimal_places=2), _BOUNDED_EXPONENT, _DECIMAL_STRING
 ]
-PositiveAmount = Annotated[Decimal, Field(gt=0, le=MAX_AMOUNT, decimal_places=2), _DECIMAL_STRING]
-WholeAmount = Annotated[Decimal, Field(gt=0, le=MAX_AMOUNT, decimal_places=0), _DECIMAL_STRING]
-PercentInput = Annotated[Decimal, Field(ge=0, le=100, decimal_places=6), _DECIMAL_STRING]
+PositiveAmount = Annotated[
+    Decimal, Field(gt=0, le=MAX_AMOUNT, decimal_places=2), _BOUNDED_EXPONENT, _DECIMAL_STRING
+]
+WholeAmount = Annotated[
+    Decimal, Field(gt=0, le=MAX_AMOUNT, decimal_places=0), _BOUNDED_EXPONENT, _DECIMAL_STRING
+]
+PercentInput = Annotated[
+    Decimal, Field(ge=0, le=100, decimal_places=6), _BOUNDED_EXPONENT, _DECIMAL_STRING
+]
 
 DateInput = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2100, 12, 31))]
 InstantInput = Annotated[
