@@ -14,7 +14,11 @@ from mizania.core.migrations import upgrade_database
 from mizania.core.settings import Settings
 from mizania.integrations import Integrations
 from tests.support.clock import Clock
+from tests.support.finance import run_book_check
 from tests.support.lender import Lender
+
+# These tests need initdb and redis-server, so only `npm run test:faults` collects them.
+collect_ignore = [] if "FAULT_TESTS" in os.environ else ["faults"]
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -76,8 +80,13 @@ def clock():
 
 
 @pytest.fixture
-def lender(http, clock):
-    return Lender(http)
+def lender(request, http, clock):
+    """After a test that is marked `faults`, "Check the books" must pass."""
+    lender = Lender(http)
+    yield lender
+    if request.node.get_closest_marker("faults"):
+        report = run_book_check(lender)
+        assert report.passed, report
 
 
 @pytest.fixture

@@ -1,6 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor, wait
 from datetime import date
 
+import pytest
+
 from mizania.collections import daily_jobs, overdue_check
 from mizania.finance.book_check import check_books
 from tests.support.collections import run_daily_jobs
@@ -50,6 +52,7 @@ def test_second_run_changes_nothing(lender, clock):
     assert get_figures(lender, loan) == ("overdue", 15_964)
 
 
+@pytest.mark.faults
 def test_concurrent_runs_equal_one(lender, clock, session_factory, monkeypatch):
     monkeypatch.setattr(daily_jobs, "BATCH_SIZE", 2)
     loans = [lender.create_active_loan() for _ in range(5)]
@@ -114,6 +117,7 @@ def test_job_leaves_other_institutions_alone(lender, other_lender, clock):
     assert other_lender.reload(loan).state == "active"
 
 
+@pytest.mark.faults
 def test_reversal_during_the_job_equals_a_payment_never_made(lender, clock, app, monkeypatch):
     loan = lender.create_active_loan()
     payment = lender.pay(loan, 2_000)

@@ -88,6 +88,7 @@ def test_due_soon_missed_in_downtime_is_sent_up_to_the_due_date(lender, clock):
     assert list_dates(lender, "due_soon") == ["2026-03-10"]
 
 
+@pytest.mark.faults
 def test_concurrent_runs_queue_one_reminder(lender, clock, session_factory):
     loans = [lender.create_active_loan() for _ in range(3)]
     clock.move_to("2026-03-14")

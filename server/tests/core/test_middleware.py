@@ -24,6 +24,7 @@ def read_log():
     root_logger.setLevel(level)
 
 
+@pytest.mark.faults
 def test_oversized_json_gets_the_standard_error_body(http):
     body = b" " * (MAX_BODY_BYTES + 1)
 
@@ -32,12 +33,14 @@ def test_oversized_json_gets_the_standard_error_body(http):
     assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
 
 
+@pytest.mark.faults
 def test_oversized_body_is_refused_by_its_declared_length_alone(http):
     headers = JSON_HEADERS | {"Content-Length": str(MAX_BODY_BYTES + 1)}
 
     assert http.post("/auth/login", content=b"{}", headers=headers).status_code == 413
 
 
+@pytest.mark.faults
 def test_oversized_chunked_body_is_refused(http):
     chunks = iter([b" " * MAX_BODY_BYTES, b" "])
 
@@ -50,6 +53,7 @@ def test_upload_of_20_megabytes_is_admitted(lender):
     assert lender.admin.post("/files", files={"file": ("a.pdf", content)}).is_success
 
 
+@pytest.mark.faults
 def test_oversized_upload_is_refused(lender):
     response = lender.admin.post("/files", files={"file": ("a.pdf", b" " * MAX_UPLOAD_BODY_BYTES)})
 

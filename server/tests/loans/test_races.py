@@ -1,5 +1,7 @@
 from functools import partial
 
+import pytest
+
 from mizania.ledger.models import AccountKey
 from tests.support.loans import (
     create_overpaid_loan,
@@ -9,6 +11,8 @@ from tests.support.loans import (
     sum_loan_journal,
 )
 from tests.support.threads import run_concurrently
+
+pytestmark = pytest.mark.faults
 
 
 def list_statuses(requests):

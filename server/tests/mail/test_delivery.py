@@ -109,6 +109,7 @@ def test_delivered_email_is_deleted(lender, deliver, smtp_port):
     assert list_queued_emails(lender) == []
 
 
+@pytest.mark.faults
 def test_concurrent_workers_send_each_email_once(lender, deliver, smtp_port, inbox):
     for index in range(6):
         queue(lender, subject=str(index))
@@ -119,6 +120,7 @@ def test_concurrent_workers_send_each_email_once(lender, deliver, smtp_port, inb
     assert sorted(message["Subject"] for message in inbox.messages) == list("012345")
 
 
+@pytest.mark.faults
 def test_email_is_retried_after_the_server_was_down(
     lender, deliver, closed_socket, smtp_port, inbox, clock
 ):
@@ -141,6 +143,7 @@ def test_failed_email_does_not_delay_later_ones(lender, deliver, closed_socket, 
     assert [message["Subject"] for message in inbox.messages] == ["Later"]
 
 
+@pytest.mark.faults
 def test_hanging_server_costs_one_timeout_and_loses_nothing(lender, deliver, closed_socket):
     closed_socket.listen()
     queue(lender)

@@ -175,6 +175,7 @@ def test_http_status_decides_whether_to_retry(provider, status_code, expected_er
         send()
 
 
+@pytest.mark.faults
 def test_stopped_provider_is_retryable(provider):
     provider.stop()
 
@@ -182,6 +183,7 @@ def test_stopped_provider_is_retryable(provider):
         send()
 
 
+@pytest.mark.faults
 def test_hanging_provider_times_out_as_unconfirmed(provider, monkeypatch):
     monkeypatch.setenv("SMS_TIMEOUT_SECONDS", "0.3")
     provider.is_hanging = True

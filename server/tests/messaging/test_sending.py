@@ -1,5 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
 from dev.fake_sms_gateway import FakeMode
 from mizania.clients.models import ClientStatus
 from mizania.core.clock import get_now
@@ -40,6 +42,7 @@ def test_unavailable_gateway_is_not_retried_before_the_delay(lender, worker):
     assert get_outcome(lender, message) == ("queued", None, 1)
 
 
+@pytest.mark.faults
 def test_message_fails_after_three_attempts(lender, worker, clock):
     message = create_message(lender)
     worker.gateway.set_mode(FakeMode.UNAVAILABLE)
@@ -49,6 +52,7 @@ def test_message_fails_after_three_attempts(lender, worker, clock):
     assert get_outcome(lender, message) == ("failed", "gateway_unavailable", 3)
 
 
+@pytest.mark.faults
 def test_retry_succeeds_when_the_gateway_is_back(lender, worker, clock):
     message = create_message(lender)
     worker.gateway.set_mode(FakeMode.UNAVAILABLE)
@@ -69,6 +73,7 @@ def test_rejected_message_is_not_retried(lender, worker, clock):
     assert get_outcome(lender, message) == ("failed", "rejected", 1)
 
 
+@pytest.mark.faults
 def test_message_is_not_sent_again_after_a_read_timeout(lender, worker, clock):
     message = create_message(lender)
     worker.gateway.set_mode(FakeMode.TIMEOUT)
@@ -79,6 +84,7 @@ def test_message_is_not_sent_again_after_a_read_timeout(lender, worker, clock):
     assert get_outcome(lender, message) == ("failed", "unconfirmed", 1)
 
 
+@pytest.mark.faults
 def test_message_claimed_by_a_killed_worker_fails_without_being_sent_again(lender, worker, clock):
     message = create_message(lender, claimed_at=get_now(), attempt_count=1)
 

@@ -74,6 +74,7 @@ def test_api_process_matches_what_an_earlier_one_spooled(lender, spool, own_sett
     assert len(list_payments(lender)) == 1
 
 
+@pytest.mark.faults
 def test_worker_job_matches_what_remains_in_the_spool(lender, spool, own_settings, session_factory):
     spool_receipt(spool, lender, "unknown")
     [job] = list_jobs(JobContext(own_settings, session_factory))
@@ -84,6 +85,7 @@ def test_worker_job_matches_what_remains_in_the_spool(lender, spool, own_setting
     assert spool.list_paths() == []
 
 
+@pytest.mark.faults
 def test_receipt_goes_to_the_database_when_the_spool_is_unwritable(lender, spool, own_settings):
     make_unwritable(spool)
 
@@ -93,12 +95,14 @@ def test_receipt_goes_to_the_database_when_the_spool_is_unwritable(lender, spool
     assert len(list_payments(lender)) == 1
 
 
+@pytest.mark.faults
 def test_receipt_stored_nowhere_is_not_acknowledged(lender, spool, settings_without_database):
     make_unwritable(spool)
 
     assert post_to_new_app(settings_without_database, lender).status_code == 503
 
 
+@pytest.mark.faults
 def test_file_that_outlives_its_commit_credits_nothing_more(lender, spool, session_factory):
     loan = lender.create_active_loan()
     store_callbacks(session_factory, [spool_receipt(spool, lender, loan.account_no)])
@@ -108,6 +112,7 @@ def test_file_that_outlives_its_commit_credits_nothing_more(lender, spool, sessi
     assert lender.reload(loan).balance == 10_400
 
 
+@pytest.mark.faults
 def test_concurrent_transactions_store_each_receipt_once(lender, spool, session_factory):
     loan = lender.create_active_loan()
     references = [loan.account_no, "unknown"] * 10

@@ -1,6 +1,8 @@
 from datetime import date
 from functools import partial
 
+import pytest
+
 from mizania.ledger.models import AccountKey
 from tests.support.paybill import ingest_receipt
 from tests.support.threads import run_concurrently
@@ -59,6 +61,7 @@ def test_receipt_stays_in_mpesa_until_a_later_disbursement(lender, clock):
     assert lender.get_account_balance(AccountKey.MPESA) == 5200
 
 
+@pytest.mark.faults
 def test_receipt_assigned_twice_concurrently_pays_one_loan(lender):
     loans = [lender.create_active_loan(), lender.create_active_loan()]
     payment = ingest_receipt(lender, "unknown")

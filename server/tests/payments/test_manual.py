@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import select
 
 from mizania.core.clock import get_now
@@ -93,6 +94,7 @@ def test_payment_to_an_undisbursed_loan_is_refused(lender):
     assert response.json()["code"] == "invalid_loan_state"
 
 
+@pytest.mark.faults
 def test_concurrent_requests_with_one_idempotency_key_create_one_payment(lender):
     loan = lender.create_active_loan()
     values = {"headers": {"Idempotency-Key": "one-tap"}, "paidAt": get_now().isoformat()}
