@@ -35,6 +35,12 @@ export const guides = {
     permission: 'administer',
     route: 'PaybillSettings',
   },
+  importLoanBook: {
+    topic: 'setup',
+    icon: 'database-import-outline',
+    permission: 'administer',
+    route: 'Imports',
+  },
   addClient: {
     topic: 'lending',
     icon: 'account-plus-outline',
@@ -88,6 +94,12 @@ export const guides = {
     icon: 'receipt-text-plus-outline',
     permission: 'manage_finance',
     route: 'Expenses',
+  },
+  reconcileMpesa: {
+    topic: 'books',
+    icon: 'file-compare',
+    permission: 'manage_finance',
+    route: 'Reconciliation',
   },
   closeMonth: {
     topic: 'books',
