@@ -15,7 +15,11 @@ from mizania.loans.stored_history import get_effective_date
 from mizania.payments.actions import PaymentAction, check_action
 from mizania.payments.errors import SameLoanError
 from mizania.payments.locking import lock_loans
-from mizania.payments.manual import check_loan_is_disbursed, check_manual_payment_date
+from mizania.payments.manual import (
+    check_loan_is_disbursed,
+    check_manual_payment_date,
+    check_payment_is_after_cutover,
+)
 from mizania.payments.notifications import publish_payment_states, queue_payment_messages
 from mizania.payments.unmatched_entries import build_clearing_entry
 
@@ -25,6 +29,7 @@ def assign_payment(session: Session, actor: Actor, *, payment_id: UUID, loan_id:
     loan = lock_in_scope(session, actor, Loan, loan_id)
     check_action(payment, PaymentAction.ASSIGN)
     check_loan_is_disbursed(loan)
+    check_payment_is_after_cutover(loan, payment.paid_on)
     period = get_open_period(session, actor)
     clearing_entry = build_clearing_entry(payment, get_effective_date(loan, payment.paid_on))
     post_entries(session, actor, period, [clearing_entry])
@@ -46,6 +51,7 @@ def move_payment(
     loans = lock_loans(session, actor, [payment.loan_id, loan_id])
     previous_loan, loan = loans[payment.loan_id], loans[loan_id]
     check_loan_is_disbursed(loan)
+    check_payment_is_after_cutover(loan, payment.paid_on)
     if payment.recorded_by:
         check_manual_payment_date(loan, payment.paid_on)
     period = get_open_period(session, actor)

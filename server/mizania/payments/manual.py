@@ -82,6 +82,11 @@ def check_manual_payment_date(loan: Loan, paid_on: date) -> None:
             f"paidAt {paid_on} precedes the disbursement on {loan.disbursed_on}",
             disbursed_on=loan.disbursed_on,
         )
+    check_payment_is_after_cutover(loan, paid_on)
+
+
+def check_payment_is_after_cutover(loan: Loan, paid_on: date) -> None:
+    """Replay posts nothing for an earlier payment, so its cash would leave the books."""
     if is_before_cutover(loan, paid_on):
         raise PaymentBeforeCutoverError(
             f"paidAt {paid_on} is covered by the opening balance of {loan.cutover_on}",

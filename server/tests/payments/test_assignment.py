@@ -5,6 +5,7 @@ import pytest
 
 from mizania.ledger.models import AccountKey
 from tests.support.paybill import ingest_receipt
+from tests.support.reports import import_loan
 from tests.support.threads import run_concurrently
 
 
@@ -123,3 +124,30 @@ def test_unmatched_receipt_cannot_be_moved(lender):
     response = move(lender.accountant, payment, lender.create_active_loan())
 
     assert response.json()["code"] == "invalid_payment_state"
+
+
+def test_assignment_refuses_a_receipt_that_the_opening_balance_covers(lender):
+    payment = ingest_receipt(lender, "unknown")
+
+    response = assign(lender.accountant, payment, import_loan(lender, paid=0))
+
+    assert response.json()["code"] == "payment_before_cutover"
+    assert lender.get_account_balance(AccountKey.MPESA) == 5200
+
+
+def test_move_refuses_a_receipt_that_the_opening_balance_covers(lender):
+    payment = ingest_receipt(lender, lender.create_active_loan().account_no)
+
+    response = move(lender.accountant, payment, import_loan(lender, paid=0))
+
+    assert response.json()["code"] == "payment_before_cutover"
+    assert lender.get_account_balance(AccountKey.MPESA) == 5200
+
+
+def test_receipt_of_the_day_after_the_cutover_can_be_assigned(lender, clock):
+    loan = import_loan(lender, paid=0)
+    clock.move_to("2026-02-11")
+
+    assign(lender.accountant, ingest_receipt(lender, "unknown"), loan)
+
+    assert lender.reload(loan).balance == 10_400
