@@ -68,7 +68,9 @@ def approve_run(
         "approved_on": period.today,
     }
     update_record(session, actor, run, values, action="payroll_run.approved")
-    post_entries(session, actor, period, _build_approval_entries(run, payslips, period.today))
+    # Salaries are an expense of the month in which they were earned.
+    expense_date = min(period.today, work_month.days[-1])
+    post_entries(session, actor, period, _build_approval_entries(run, payslips, expense_date))
     return run
 
 
@@ -144,7 +146,7 @@ def _freeze_attendance(
 
 
 def _build_approval_entries(
-    run: PayrollRun, payslips: Sequence[Payslip], approved_on: date
+    run: PayrollRun, payslips: Sequence[Payslip], expense_date: date
 ) -> list[NewEntry]:
     """Pay withheld for absence was never earned, so it is neither an expense nor payable."""
     entries = []
@@ -154,7 +156,7 @@ def _build_approval_entries(
         entries.append(
             NewEntry(
                 branch_id=branch_id,
-                event_date=approved_on,
+                event_date=expense_date,
                 kind=EntryKind.PAYROLL_APPROVED,
                 source_id=run.id,
                 description=f"Payroll {format_month(run.month)}",

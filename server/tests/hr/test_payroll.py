@@ -1,6 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import date
 
 from mizania.ledger.models import AccountKey
+from tests.support.finance import close_month
 from tests.support.hr import (
     approve_run,
     create_approved_run,
@@ -183,3 +185,24 @@ def test_payment_cannot_be_dated_in_the_future(lender):
     response = pay_run(lender, create_approved_run(lender), paidOn="2026-09-04")
 
     assert response.json()["fieldErrors"] == {"paidOn": "future_date"}
+
+
+def test_salaries_approved_in_the_next_month_belong_to_their_own_month(lender, clock):
+    create_employee(lender)
+    clock.move_to("2026-10-02")
+
+    create_approved_run(lender, "2026-09")
+
+    assert lender.get_account_balance(AccountKey.SALARIES, as_of=date(2026, 9, 29)) == 0
+    assert lender.get_account_balance(AccountKey.SALARIES, as_of=date(2026, 9, 30)) == 22_000
+
+
+def test_salaries_of_a_closed_month_are_posted_on_the_day_of_approval(lender, clock):
+    create_employee(lender)
+    clock.move_to("2026-10-02")
+    close_month(lender, "2026-09")
+
+    create_approved_run(lender, "2026-09")
+
+    assert lender.get_account_balance(AccountKey.SALARIES, as_of=date(2026, 10, 1)) == 0
+    assert lender.get_account_balance(AccountKey.SALARIES, as_of=date(2026, 10, 2)) == 22_000
