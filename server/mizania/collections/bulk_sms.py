@@ -110,7 +110,7 @@ def _load_audience(
         )
         .where(
             build_scope_filter(actor, Client, branch_id=draft.branch_id),
-            Client.status != ClientStatus.CLOSED,
+            (Client.status != ClientStatus.CLOSED) | Loan.id.is_not(None),
         )
         .ext(distinct_on(Client.id))
         .order_by(Client.id, *LOAN_PRIORITY)

@@ -111,3 +111,11 @@ def test_progress_follows_the_worker(lender, session_factory, tmp_path):
     sent = lender.manager.get(f"/sms/batches/{queued['id']}").json()
     assert (queued["queuedCount"], queued["sentCount"]) == (2, 0)
     assert (sent["queuedCount"], sent["sentCount"]) == (0, 2)
+
+
+def test_closed_client_who_is_in_arrears_stays_in_the_overdue_audience(lender):
+    client = create_borrower(lender, "Amina", disbursed_on="2026-01-01")
+    status = {"status": "closed", "reason": "Moved to Mombasa"}
+    lender.manager.put(f"/clients/{client.id}/status", json=status).raise_for_status()
+
+    assert preview(lender, audience="overdue")["recipientCount"] == 1
