@@ -122,6 +122,7 @@ test('an unreadable receipt is entered by hand and matched', async ({ app, lende
 });
 
 test('USSD, once turned on, tells a client their balance', async ({ app, lender }) => {
+  await lender.admin.put('/settings/ussd', { enabled: false });
   await lender.createActiveLoan({ client: await lender.createClient({ phone: '+254700000123' }) });
   await app.open(lender.admin);
   await app.navigate('UssdSettings');

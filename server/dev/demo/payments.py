@@ -20,7 +20,6 @@ from mizania.paybill.settings import set_paybill_number
 from mizania.paybill.spool import Callback
 from mizania.payments.ingestion import Receipt, ingest_receipts
 from mizania.payments.reversal import refund_payment, reverse_payment
-from mizania.ussd.settings import set_ussd_enabled
 
 
 def seed_payments(demo: DemoContext) -> None:
@@ -31,7 +30,6 @@ def seed_payments(demo: DemoContext) -> None:
     _seed_corrections(demo, loans[3])
     _seed_held_receipt(demo, loans[4])
     set_paybill_number(demo.session, admin, paybill="600123")
-    set_ussd_enabled(demo.session, admin, enabled=True)
 
 
 def _seed_unmatched_receipts(demo: DemoContext, first: Loan, second: Loan, third: Loan) -> None:

@@ -5,10 +5,10 @@ from mizania.core.models import InstitutionRecord
 
 
 class UssdConfiguration(InstitutionRecord):
-    """Created on first use. An institution with no row has USSD turned off."""
+    """Created on the first change. An institution with no row has the default values."""
 
     __tablename__ = "ussd_configurations"
     __table_args__ = (UniqueConstraint("institution_id"),)
 
-    enabled: Mapped[bool] = mapped_column(default=False)
+    enabled: Mapped[bool] = mapped_column(default=True)
     token_version: Mapped[int] = mapped_column(default=1)

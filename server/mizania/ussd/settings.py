@@ -14,7 +14,7 @@ from mizania.ussd.schemas import UssdSettings
 
 def load_configuration(session: Session, actor: Actor) -> UssdConfiguration:
     stored = session.scalar(select_in_scope(actor, UssdConfiguration))
-    return stored or UssdConfiguration(enabled=False, token_version=1)
+    return stored or UssdConfiguration(enabled=True, token_version=1)
 
 
 def get_ussd_settings(session: Session, actor: Actor, settings: Settings) -> UssdSettings:
