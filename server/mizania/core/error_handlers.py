@@ -21,6 +21,7 @@ from mizania.core.errors import (
     NotFoundError,
     PayloadTooLargeError,
     ServiceUnavailableError,
+    UnexpectedError,
     list_error_codes,
 )
 from mizania.core.routing import RequestAlreadyCommittedError
@@ -89,6 +90,11 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(_: Request, error: Exception) -> Response:
         logger.error("Database operation failed: %s", error)
         return build_error_response(ServiceUnavailableError("the database is unavailable"))
+
+    # Starlette raises the exception again after this response, so the server logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+        return build_error_response(UnexpectedError("the request failed; see the server log"))
 
 
 def _build_response(

@@ -55,6 +55,11 @@ class RateLimitedError(DomainError):
     code = "rate_limited"
 
 
+class UnexpectedError(DomainError):
+    status_code = 500
+    code = "unexpected"
+
+
 class ServiceUnavailableError(DomainError):
     status_code = 503
     code = "service_unavailable"
