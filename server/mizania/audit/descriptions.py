@@ -28,6 +28,8 @@ _KINDS_BY_COLUMN_TYPE = {
     Numeric: AuditValueKind.MONEY,
 }
 _KINDS_BY_COLUMN_NAME = {
+    "absent_days": AuditValueKind.TEXT,
+    "carried_absent_days": AuditValueKind.TEXT,
     "country": AuditValueKind.CHOICE,
     "month": AuditValueKind.MONTH,
     "payer_phone": AuditValueKind.PHONE,

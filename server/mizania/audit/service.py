@@ -1,26 +1,21 @@
 """Reads the audit log, newest first."""
 
-from collections.abc import Iterator
 from datetime import timedelta
-from zoneinfo import ZoneInfo
 
-from pydantic.alias_generators import to_snake
 from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
 from mizania.audit.descriptions import describe_logs
+from mizania.audit.export_rows import EXPORT_COLUMNS, build_export_rows
 from mizania.audit.models import AuditLog
 from mizania.audit.schemas import AuditEntry, AuditFilter, AuditQuery
 from mizania.core.actor import Actor
-from mizania.core.clock import get_start_of_day
-from mizania.core.errors import ReversedDateRangeError
-from mizania.core.exports.document import Cell, Column, Row, Table
+from mizania.core.clock import check_date_range, get_start_of_day
+from mizania.core.exports.document import Table
 from mizania.core.pagination import ResultPage, fetch_page
 from mizania.core.scope import select_in_scope
 
 EXPORT_BATCH_SIZE = 1000
-
-_EXPORT_TITLES = ("Time", "User", "Action", "Record", "Record ID", "Field", "Before", "After")
 
 
 def list_audit_entries(session: Session, actor: Actor, query: AuditQuery) -> ResultPage[AuditEntry]:
@@ -44,14 +39,13 @@ def build_audit_table(session: Session, actor: Actor, filters: AuditFilter) -> T
         row
         for logs in batches
         for entry in describe_logs(session, logs)
-        for row in _build_rows(entry, actor.timezone)
+        for row in build_export_rows(entry, actor.timezone)
     )
-    return Table([Column(title) for title in _EXPORT_TITLES], rows)
+    return Table(EXPORT_COLUMNS, rows)
 
 
 def _select_logs(actor: Actor, filters: AuditFilter) -> Select[AuditLog]:
-    if filters.from_date and filters.to_date and filters.from_date > filters.to_date:
-        raise ReversedDateRangeError(f"from {filters.from_date} is after to {filters.to_date}")
+    check_date_range(filters.from_date, filters.to_date)
     equalities = filters.model_dump(include={"user_id", "entity", "entity_id"}, exclude_none=True)
     statement = select_in_scope(actor, AuditLog).filter_by(**equalities)
     if filters.from_date:
@@ -61,22 +55,3 @@ def _select_logs(actor: Actor, filters: AuditFilter) -> Select[AuditLog]:
         end = get_start_of_day(filters.to_date + timedelta(days=1), actor.timezone)
         statement = statement.where(AuditLog.created_at < end)
     return statement
-
-
-def _build_rows(entry: AuditEntry, timezone: str) -> Iterator[Row]:
-    cells: list[Cell] = [
-        entry.at.astimezone(ZoneInfo(timezone)),
-        entry.user_name or "System",
-        _convert_to_words(entry.action),
-        entry.record_name,
-        str(entry.entity_id),
-    ]
-    if not entry.changes:
-        yield Row([*cells, None, None, None])
-    for change in entry.changes:
-        yield Row([*cells, _convert_to_words(change.field), change.old_value, change.new_value])
-
-
-def _convert_to_words(identifier: str) -> str:
-    """Convert `loan.written_off` to `Loan written off`, and `creditLimit` to `Credit limit`."""
-    return to_snake(identifier).replace(".", " ").replace("_", " ").capitalize()

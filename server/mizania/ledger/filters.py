@@ -5,7 +5,7 @@ from datetime import date
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_
 
 from mizania.core.actor import Actor
-from mizania.core.errors import ReversedDateRangeError
+from mizania.core.clock import check_date_range
 from mizania.core.models import BranchRecord
 from mizania.core.scope import build_scope_filter
 from mizania.ledger.schemas import LedgerFilter
@@ -17,8 +17,7 @@ def build_ledger_filter(
     date_column: SQLColumnExpression[date],
     query: LedgerFilter,
 ) -> ColumnElement[bool]:
-    if query.from_date and query.to_date and query.to_date < query.from_date:
-        raise ReversedDateRangeError(f"to {query.to_date} precedes from {query.from_date}")
+    check_date_range(query.from_date, query.to_date)
     conditions = [build_scope_filter(actor, model, branch_id=query.branch_id)]
     if query.from_date:
         conditions.append(date_column >= query.from_date)

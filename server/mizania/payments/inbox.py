@@ -13,7 +13,7 @@ from mizania.auth.permissions import Permission, has_permission
 from mizania.clients.models import Client
 from mizania.clients.search import build_client_search_filter, build_words_filter
 from mizania.core.actor import Actor
-from mizania.core.clock import get_start_of_day
+from mizania.core.clock import check_date_range, get_start_of_day
 from mizania.core.errors import NotFoundError
 from mizania.core.money import ZERO, sum_amounts
 from mizania.core.pagination import ResultPage, fetch_page
@@ -97,6 +97,7 @@ def _build_visibility_filter(actor: Actor) -> ColumnElement[bool]:
 
 
 def _build_list_filter(actor: Actor, query: PaymentQuery) -> ColumnElement[bool]:
+    check_date_range(query.from_date, query.to_date)
     conditions = [_build_visibility_filter(actor)]
     if query.branch_id:
         conditions.append(Payment.branch_id == query.branch_id)

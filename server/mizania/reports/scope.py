@@ -8,7 +8,7 @@ from pydantic import Field
 from sqlalchemy.orm import Session
 
 from mizania.core.actor import Actor
-from mizania.core.errors import ReversedDateRangeError
+from mizania.core.clock import check_date_range
 from mizania.core.schemas import ApiModel, DateInput
 from mizania.institutions.lookup import get_branch, get_institution
 
@@ -34,8 +34,7 @@ class ReportScope:
 def resolve_scope(session: Session, actor: Actor, query: ReportQuery) -> ReportScope:
     end = query.end or actor.today
     start = query.start or end.replace(day=1)
-    if start > end:
-        raise ReversedDateRangeError(f"to {end} is before from {start}")
+    check_date_range(start, end)
     branch_id = query.branch_id or actor.branch_id
     branch_name = get_branch(session, actor, branch_id).name if branch_id else None
     closed_through = get_institution(session, actor).closed_through

@@ -7,6 +7,8 @@ from sqlalchemy.exc import IntegrityError
 
 from mizania.audit.models import AuditLog
 from tests.support.accounts import PASSWORD, build_user_body
+from tests.support.hr import create_approved_run, create_employee
+from tests.support.loans import post_loan_action
 
 
 def list_entries(lender, **params):
@@ -24,6 +26,10 @@ def rename_branch(lender, name):
 def export_rows(lender, **params):
     response = lender.admin.get("/audit-log/export", params=params)
     return list(csv.DictReader(StringIO(response.content.decode("utf-8-sig"))))
+
+
+def get_exported_values(lender, action):
+    return {row["Field"]: row["After"] for row in export_rows(lender) if row["Action"] == action}
 
 
 def test_entry_names_the_user_the_action_and_the_record(lender):
@@ -142,3 +148,50 @@ def test_export_spans_several_batches(lender, monkeypatch):
 def test_database_rejects_changes_to_the_log(lender, statement):
     with pytest.raises(IntegrityError, match="append-only"), lender.begin() as session:
         session.execute(statement)
+
+
+def test_export_shows_a_choice_in_words(lender):
+    loan = lender.create_pending_loan()
+    post_loan_action(lender.manager, loan, "write-off", note="Left the country")
+
+    assert get_exported_values(lender, "Loan written off")["State"] == "Written off"
+
+
+def test_export_shows_an_instant_in_local_time(lender):
+    lender.create_approved_loan()
+
+    assert get_exported_values(lender, "Loan approved")["Decided at"].startswith("2026-02-10 09:00")
+
+
+def test_export_shows_a_boolean_as_yes_or_no(lender):
+    lender.admin.post("/users", json=build_user_body())
+
+    assert get_exported_values(lender, "User created")["Active"] == "Yes"
+
+
+def test_export_shows_an_amount_with_two_decimals(lender):
+    lender.create_pending_loan()
+
+    assert get_exported_values(lender, "Loan applied")["Principal"] == "12000.00"
+
+
+def test_export_shows_weekdays_by_name(lender):
+    lender.admin.put("/settings/working-week", json={"workingWeekdays": [1, 6]})
+
+    values = get_exported_values(lender, "Payroll settings updated")
+
+    assert values["Working weekdays"] == "Monday, Saturday"
+
+
+def test_export_keeps_a_typed_reason_unchanged(lender):
+    body = {"creditLimit": "100", "reason": "see_note"}
+    lender.manager.put(f"/clients/{lender.create_client().id}/credit-limit", json=body)
+
+    assert get_exported_values(lender, "Client limit changed")["Reason"] == "see_note"
+
+
+def test_absent_days_of_a_payslip_are_not_an_amount(lender):
+    create_employee(lender)
+    create_approved_run(lender, "2026-02")
+
+    assert get_latest_changes(lender, entity="payslip")["absentDays"]["kind"] == "text"

@@ -110,3 +110,9 @@ def test_detail_lists_the_actions_of_the_users_role(lender, role, expected_actio
     response = getattr(lender, role).get(f"/payments/{payment.id}")
 
     assert response.json()["allowedActions"] == expected_actions
+
+
+def test_reversed_date_range_is_a_field_error(lender):
+    response = lender.accountant.get("/payments", params={"from": "2026-02-11", "to": "2026-02-10"})
+
+    assert response.json()["fieldErrors"] == {"to": "reversed_date_range"}
