@@ -11,7 +11,7 @@ import { downloadRecords, loadSavedRecords, useSavedRecords } from './savedRecor
 const ANDROID_VALUE_LIMIT_BYTES = 2_000_000;
 
 const clients = Array.from({ length: 5_000 }, (_, index) =>
-  buildRecord('ClientDetail', {
+  buildRecord('ClientListItem', {
     fullName: index === 4_321 ? 'Wanjirũ Kamau' : `Client ${index}`,
     phone: `+2547${String(index).padStart(8, '0')}`,
     address: 'x'.repeat(200),

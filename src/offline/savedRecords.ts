@@ -12,7 +12,7 @@ const KEY_PREFIX = 'records/';
 const INDEX_KEY = `${KEY_PREFIX}index`;
 
 export interface SavedRecords {
-  clients: Schemas['ClientDetail'][];
+  clients: Schemas['ClientListItem'][];
   loans: Schemas['LoanSummary'][];
   employees: Schemas['EmployeeDetail'][];
   overdue: Schemas['WorklistLoan'][];

@@ -13,12 +13,10 @@ from mizania.clients.schemas import (
     ClientDetail,
     ClientInput,
     ClientProfileInput,
-    ClientQuery,
     ClientStatusInput,
     CreditLimitInput,
 )
 from mizania.core.actor import Actor
-from mizania.core.pagination import Page, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.core.scope import get_in_scope
 
@@ -26,13 +24,6 @@ router = create_router("clients")
 
 ClientManager = Annotated[Actor, require_permission(Permission.MANAGE_CLIENTS)]
 CreditController = Annotated[Actor, require_permission(Permission.CONTROL_CREDIT)]
-
-
-@router.get("/clients", response_model=Page[ClientDetail])
-def list_clients(
-    session: DatabaseSession, actor: ClientManager, query: Annotated[ClientQuery, Query()]
-) -> ResultPage[Client]:
-    return queries.list_clients(session, actor, query)
 
 
 @router.get("/clients/counts")

@@ -57,8 +57,6 @@ class ClientQuery(ClientCountQuery, PageQuery):
 
 
 class ClientDetail(ApiModel):
-    """Also the row of the list, so that a cached list can show each of its clients offline."""
-
     id: UUID
     branch_id: UUID
     branch_name: str

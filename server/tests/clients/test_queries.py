@@ -86,12 +86,12 @@ def test_list_is_filtered_by_status(lender):
     assert list_names(lender.officer, status="closed") == [NAME]
 
 
-def test_list_row_is_the_whole_record(lender):
+def test_list_row_holds_the_whole_record(lender):
     client = lender.create_client(occupation="Tailor")
 
     rows = lender.officer.get("/clients").json()["items"]
 
-    assert rows == [lender.officer.get(f"/clients/{client.id}").json()]
+    assert rows == [lender.officer.get(f"/clients/{client.id}").json() | {"currentLoans": []}]
 
 
 def test_counts_follow_the_search_and_the_scope(lender):

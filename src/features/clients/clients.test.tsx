@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildRecord } from '@test/records';
-import { renderScreen } from '@test/render';
+import { getCurrentRoute, renderScreen } from '@test/render';
 import { createErrorResponse, server } from '@test/server';
 
 const OFFICER = { role: 'officer', permissions: ['manage_clients', 'view_loans', 'send_sms'] };
 
 function addClient(values = {}) {
-  const client = buildRecord('ClientDetail', {
+  const client = buildRecord('ClientListItem', {
     fullName: 'Amina Otieno',
     nationalId: '90000011',
     phone: '+254712345678',
@@ -17,6 +17,16 @@ function addClient(values = {}) {
 }
 
 const saveForm = user => user.press(screen.getByRole('button', { name: 'Save' }));
+
+test('a loan on a client card opens that loan', async () => {
+  const loan = buildRecord('CurrentLoan', { accountNo: 'LN10013', state: 'overdue' });
+  addClient({ currentLoans: [loan] });
+  const { user } = renderScreen('Clients');
+
+  await user.press(await screen.findByRole('button', { name: /LN10013/ }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Loan', params: { loanId: loan.id } });
+});
 
 test('an invalid phone number is reported without a request', async () => {
   const { user } = renderScreen('ClientForm');

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from mizania.clients.schemas import ClientDetail
 from mizania.core.schemas import ApiModel, Money, Percent
 from mizania.ledger.models import CashAccount
 from mizania.loans.models import PaymentSource
@@ -38,6 +39,21 @@ class LoanSummary(ApiModel):
     next_due_amount: Money
     applied_at: datetime.datetime
     disbursed_on: datetime.date | None
+
+
+class CurrentLoan(ApiModel):
+    id: UUID
+    account_no: str
+    state: LoanState
+    amount: Money = Field(description="The balance, or the principal before disbursement")
+
+
+class ClientListItem(ClientDetail):
+    """Has every field of the detail, so that a saved list can show each of its clients offline."""
+
+    current_loans: list[CurrentLoan] = Field(
+        default=[], description="Pending, approved, active and overdue loans, oldest first"
+    )
 
 
 class LoanCounts(ApiModel):

@@ -4,7 +4,7 @@ import type { Schemas } from '@/api/types';
 import { useDevice } from '@/device/DeviceContext';
 import { toRemoteFile } from '@/features/files/attachment';
 import { useCreditProfile } from '@/features/loans/api';
-import { formatMoney, isZero } from '@/lib/money';
+import { formatAmount, getCurrency, isZero } from '@/lib/money';
 import { formatPhone } from '@/lib/phone';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ColorName } from '@/theme';
@@ -118,7 +118,8 @@ function Figure({ label, amount, color }: { label: string; amount?: string; colo
   return (
     <Column align="center" style={styles.figure}>
       <Text isTabular weight="bold" color={color}>
-        {amount === undefined ? '–' : formatMoney(amount)}
+        <Text variant="caption" weight="medium" color="muted">{`${getCurrency()}\u00a0`}</Text>
+        {amount === undefined ? '–' : formatAmount(amount)}
       </Text>
       <Text variant="caption" color="muted">
         {label}

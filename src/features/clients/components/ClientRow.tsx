@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { formatPhone } from '@/lib/phone';
 import { Avatar, Icon, RecordCard, RecordRow, StateBadge, type RecordRowProps } from '@/ui';
+import { CurrentLoanRow } from './CurrentLoanRow';
 
-interface ClientRowProps {
-  client: Schemas['ClientDetail'];
+interface ClientRowProps<Client = Schemas['ClientDetail']> {
+  client: Client;
   onPress: () => void;
 }
 
@@ -31,6 +32,11 @@ export function ClientRow(props: ClientRowProps) {
 }
 
 /** For a PagedList. */
-export function ClientCard(props: ClientRowProps) {
-  return <RecordCard {...useRowProps(props)} />;
+export function ClientCard(props: ClientRowProps<Schemas['ClientListItem']>) {
+  const loans = props.client.currentLoans;
+  return (
+    <RecordCard {...useRowProps(props)}>
+      {loans.length > 0 && loans.map(loan => <CurrentLoanRow key={loan.id} loan={loan} />)}
+    </RecordCard>
+  );
 }

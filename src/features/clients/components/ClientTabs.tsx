@@ -9,7 +9,7 @@ import { PaymentsSection } from '@/features/payments/components/PaymentsSection'
 import { UnderlinedTabs } from '@/ui';
 import { ClientDetailsCard } from './ClientDetailsCard';
 
-const TABS = ['loans', 'details', 'payments', 'documents', 'sms', 'notes'] as const;
+const TABS = ['loans', 'details', 'payments', 'documents', 'sms', 'followUps'] as const;
 
 export function ClientTabs({ client }: { client: Schemas['ClientDetail'] }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function ClientTabs({ client }: { client: Schemas['ClientDetail'] }) {
       {tab === 'payments' && <PaymentsSection clientId={client.id} />}
       {tab === 'documents' && <DocumentsSection ownerType="client" ownerId={client.id} />}
       {tab === 'sms' && <SmsLogSection clientId={client.id} />}
-      {tab === 'notes' && <FollowUpsSection clientId={client.id} />}
+      {tab === 'followUps' && <FollowUpsSection clientId={client.id} />}
     </>
   );
 }
