@@ -44,6 +44,16 @@ test("an officer's headline is today's due against what is paid", async () => {
   expect(await screen.findByText(/KES.5,200 paid · 1 still to collect/)).toBeOnTheScreen();
 });
 
+test("an officer's broken promises open that worklist", async () => {
+  const totals = buildRecord('WorklistTotals', { promisesBrokenCount: 2 });
+  server.respond('get', '/collections/totals', totals);
+  const { user } = renderHome({}, officer);
+
+  await user.press(await screen.findByText('2 broken promises'));
+
+  expect(getCurrentRoute()).toEqual({ name: 'Collect', params: { worklist: 'promises_broken' } });
+});
+
 test('the HR role requests no lending figures', async () => {
   renderHome({}, { role: 'hr', permissions: ['manage_hr'] });
 

@@ -27,6 +27,6 @@ export function describeStanding(loan: Loan): string {
 }
 
 /** The subtitle of a sheet that acts on a loan. */
-export function describeLoan(loan: Loan): string {
+export function describeLoan(loan: Pick<Loan, 'clientName' | 'accountNo'>): string {
   return `${loan.clientName} · ${loan.accountNo}`;
 }

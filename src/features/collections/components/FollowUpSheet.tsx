@@ -39,7 +39,7 @@ export function FollowUpSheet({ loanId, subtitle, onClose }: FollowUpSheetProps)
   const form = useZodForm(schema, { note: '', promiseDate: '', promiseAmount: '' });
   const { control } = form;
   const hasPromise = useWatch({ control, name: 'promiseDate' }) !== '';
-  const createFollowUp = useCreateFollowUp();
+  const creation = useCreateFollowUp();
   const sendOrSaveDraft = useSendOrSaveDraft();
   const [id] = useState(() => generateUuid());
 
@@ -48,13 +48,13 @@ export function FollowUpSheet({ loanId, subtitle, onClose }: FollowUpSheetProps)
     form.setValue('note', note, { shouldDirty: true, shouldValidate: true });
   }
 
-  async function save({ note, promiseDate, promiseAmount }: z.output<typeof schema>) {
+  async function saveFollowUp({ note, promiseDate, promiseAmount }: z.output<typeof schema>) {
     const promise = promiseDate ? { promiseDate, promiseAmount } : {};
     const body = { id, loanId, note, ...promise };
     const values = { ...body, createdAt: new Date().toISOString() };
     const followUp = await sendOrSaveDraft(
       { id, type: 'follow_up', title: subtitle ?? t('sync.types.follow_up'), values },
-      () => createFollowUp.mutateAsync({ body }),
+      () => creation.mutateAsync({ body }),
     );
     showToast(t(followUp ? 'collections.followUps.saved' : 'sync.draftSaved'));
     onClose();
@@ -66,7 +66,7 @@ export function FollowUpSheet({ loanId, subtitle, onClose }: FollowUpSheetProps)
       title={t('collections.followUps.add')}
       subtitle={subtitle}
       form={form}
-      onSubmit={save}
+      onSubmit={saveFollowUp}
       onClose={onClose}
     >
       <Column gap="xs">

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PagedSection, Section } from '@/ui';
+import { Column, EmptyState, PagedSection, SectionHeader } from '@/ui';
 import { useFollowUps } from '../api';
 import { ClientFollowUpDrafts, FollowUpDrafts } from './FollowUpDrafts';
 import { FollowUpRow } from './FollowUpRow';
@@ -18,7 +18,8 @@ export function FollowUpsSection({ loanId, clientId }: FollowUpsSectionProps) {
   const [isAdding, setIsAdding] = useState(false);
   const addAction = { label: t('collections.followUps.add'), onPress: () => setIsAdding(true) };
   return (
-    <Section title={t('collections.followUps.title')} action={loanId ? addAction : undefined}>
+    <Column gap="sm">
+      {loanId && <SectionHeader title={t('collections.followUps.title')} action={addAction} />}
       {loanId && <FollowUpDrafts loanIds={[loanId]} />}
       {clientId && <ClientFollowUpDrafts clientId={clientId} />}
       <PagedSection
@@ -33,6 +34,6 @@ export function FollowUpsSection({ loanId, clientId }: FollowUpsSectionProps) {
         }
       />
       {loanId && isAdding && <FollowUpSheet loanId={loanId} onClose={() => setIsAdding(false)} />}
-    </Section>
+    </Column>
   );
 }

@@ -33,14 +33,14 @@ interface ReminderRuleSheetProps {
 
 export function ReminderRuleSheet({ rule, onClose }: ReminderRuleSheetProps) {
   const { t } = useTranslation();
-  const updateRule = useUpdateReminderRule();
+  const update = useUpdateReminderRule();
   const form = useZodForm(schema, {
     daysBefore: String(rule.daysBefore),
     daysAfter: rule.daysAfter.join(', '),
   });
 
-  async function save(body: z.output<typeof schema>) {
-    await updateRule.mutateAsync({ body });
+  async function saveRule(body: z.output<typeof schema>) {
+    await update.mutateAsync({ body });
     showToast(t('common.saved'));
     onClose();
   }
@@ -49,7 +49,7 @@ export function ReminderRuleSheet({ rule, onClose }: ReminderRuleSheetProps) {
     <FormSheet
       title={t('collections.reminders.days')}
       form={form}
-      onSubmit={save}
+      onSubmit={saveRule}
       onClose={onClose}
     >
       <TextField

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryOf, Schemas } from '@/api/types';
+import { describeLoan } from '@/features/loans/descriptions';
 import { SmsSheet } from '@/features/messaging/components/SmsSheet';
 import { EmptyState, NoMatchesState, PagedList } from '@/ui';
 import { useWorklist } from '../api';
@@ -63,7 +64,7 @@ export function WorklistBody({ filter, header }: WorklistBodyProps) {
       {sheet?.name === 'followUp' && (
         <FollowUpSheet
           loanId={sheet.loan.id}
-          subtitle={`${sheet.loan.clientName} · ${sheet.loan.accountNo}`}
+          subtitle={describeLoan(sheet.loan)}
           onClose={closeSheet}
         />
       )}

@@ -82,7 +82,7 @@ function TimingBadge({ loan, showsArrears }: { loan: WorklistLoan; showsArrears:
   const { t } = useTranslation();
   const today = getToday();
   if (showsArrears) {
-    return <Badge tone="danger" label={t('collections.daysLate', { count: loan.daysLate })} />;
+    return <Badge tone="danger" label={t('loans.daysLate', { count: loan.daysLate })} />;
   }
   if (!loan.nextDueDate) {
     return <StateBadge state={loan.state} />;
@@ -94,7 +94,7 @@ function TimingBadge({ loan, showsArrears }: { loan: WorklistLoan; showsArrears:
   return loan.nextDueDate < today ? (
     <Badge tone="warning" label={t('collections.wasDueOn', { day })} />
   ) : (
-    <Badge tone="info" label={t('collections.dueOn', { day })} />
+    <Badge tone="info" label={t('loans.dueOn', { day })} />
   );
 }
 

@@ -42,21 +42,21 @@ export function CollectScreen({ route }: RouteProps<'Collect'>) {
     <Screen
       title={t('tabs.Collect')}
       toolbar={
-        <Column gap="sm">
-          <SearchBox {...box} placeholder={t('collections.search')} />
-          <Column>
+        <>
+          <Column gap="sm">
             <SegmentedControl options={tabOptions} value={tab} onChange={selectWorklist} />
-            <ChipBar>
-              {tab === 'promises_due' && (
-                <ChipOptions options={promiseOptions} value={worklist} onChange={selectWorklist} />
-              )}
-              <BranchFilter
-                value={branchId}
-                onChange={id => navigation.setParams({ branchId: id })}
-              />
-            </ChipBar>
+            <SearchBox {...box} placeholder={t('collections.search')} />
           </Column>
-        </Column>
+          <ChipBar>
+            <BranchFilter
+              value={branchId}
+              onChange={id => navigation.setParams({ branchId: id })}
+            />
+            {tab === 'promises_due' && (
+              <ChipOptions options={promiseOptions} value={worklist} onChange={selectWorklist} />
+            )}
+          </ChipBar>
+        </>
       }
     >
       <WorklistBody filter={{ worklist, branchId, search }} header={headersByTab[tab]} />

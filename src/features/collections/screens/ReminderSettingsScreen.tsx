@@ -23,11 +23,11 @@ export function ReminderSettingsScreen() {
   const { t } = useTranslation();
   const ruleQuery = useReminderRule();
   const runsQuery = useLastJobRuns();
-  const runDailyJobs = useRunDailyJobs();
+  const jobRun = useRunDailyJobs();
   const [isConfirmingRun, setIsConfirmingRun] = useState(false);
 
-  async function runNow() {
-    await runDailyJobs.mutateAsync({});
+  async function runDailyJobs() {
+    await jobRun.mutateAsync({});
     showToast(t('collections.jobs.finished'));
   }
 
@@ -65,7 +65,7 @@ export function ReminderSettingsScreen() {
           title={t('collections.jobs.confirmTitle')}
           message={t('collections.jobs.confirmMessage')}
           confirmLabel={t('collections.jobs.runNow')}
-          onConfirm={runNow}
+          onConfirm={runDailyJobs}
           onClose={() => setIsConfirmingRun(false)}
         />
       )}

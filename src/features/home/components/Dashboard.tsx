@@ -4,6 +4,7 @@ import { useDashboard } from '../api';
 import { AttentionSection } from './AttentionSection';
 import { CashSection } from './CashSection';
 import { CollectionTrendSection } from './CollectionTrendSection';
+import { FollowUpSection } from './FollowUpSection';
 import { DueTodayHeadline, PortfolioHeadline } from './Headlines';
 import { MonthSection } from './MonthSection';
 import { PortfolioSection } from './PortfolioSection';
@@ -25,6 +26,7 @@ export function Dashboard({ branchId }: { branchId: string | undefined }) {
         <>
           <SetupChecklist items={query.data.setup} />
           <AttentionSection dashboard={query.data} branchId={branchId} />
+          {role === 'officer' && <FollowUpSection branchId={branchId} />}
           {role === 'accountant' && <CashSection branchId={branchId} />}
           <MonthSection dashboard={query.data} branchId={branchId} />
           {query.data.openLoanCount > 0 && (

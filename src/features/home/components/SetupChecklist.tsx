@@ -4,7 +4,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { MenuRow, RowGroup, Section } from '@/ui';
 
 const steps = {
-  loan_product: { route: 'LoanProducts', icon: 'tag-outline' },
+  loan_product: { route: 'LoanProductForm', icon: 'tag-outline' },
   second_user: { route: 'UserForm', icon: 'account-tie-outline' },
   paybill: { route: 'PaybillSettings', icon: 'cellphone-arrow-down' },
   first_client: { route: 'ClientForm', icon: 'account-plus-outline' },

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { formatDate, toLocalDate } from '@/lib/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { spacing } from '@/theme';
 import {
   Column,
   EmptyState,
@@ -13,7 +15,6 @@ import {
   Text,
   Touchable,
 } from '@/ui';
-import { spacing } from '@/theme';
 import { useLoans } from '../api';
 import { describeStanding } from '../descriptions';
 
@@ -41,19 +42,16 @@ function ClientLoanRow({ loan }: { loan: Schemas['LoanSummary'] }) {
   const isOverdue = loan.state === 'overdue';
   const startedOn = loan.disbursedOn ?? toLocalDate(loan.appliedAt);
   return (
-    <Touchable
-      onPress={() => navigation.navigate('Loan', { loanId: loan.id })}
-      style={{ padding: spacing.lg, gap: spacing.sm }}
-    >
-      <Row align="flex-start">
-        <Column isFlexible>
+    <Touchable onPress={() => navigation.navigate('Loan', { loanId: loan.id })} style={styles.row}>
+      <Column gap="xs">
+        <Row justify="space-between">
           <Money amount={loan.principal} variant="subheading" />
-          <Text variant="secondary" color="muted">
-            {[loan.accountNo, loan.productName, formatDate(startedOn)].join(' · ')}
-          </Text>
-        </Column>
-        <StateBadge state={loan.state} />
-      </Row>
+          <StateBadge state={loan.state} />
+        </Row>
+        <Text variant="secondary" color="muted">
+          {[loan.accountNo, loan.productName, formatDate(startedOn)].join(' · ')}
+        </Text>
+      </Column>
       {(isOverdue || loan.state === 'active') && (
         <>
           <ProgressBar
@@ -74,3 +72,5 @@ function ClientLoanRow({ loan }: { loan: Schemas['LoanSummary'] }) {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ row: { padding: spacing.lg, gap: spacing.sm } });

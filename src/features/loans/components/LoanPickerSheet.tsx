@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { useSearchText } from '@/lib/useSearchText';
-import { listItems, NoMatchesState, QueryView, RowGroup, SearchBox, Sheet, Text } from '@/ui';
+import {
+  EmptyState,
+  listItems,
+  NoMatchesState,
+  QueryView,
+  RowGroup,
+  SearchBox,
+  Sheet,
+  Text,
+} from '@/ui';
 import { useLoans } from '../api';
 import { LoanRow } from './LoanRow';
 
@@ -11,7 +20,6 @@ const PAYABLE_STATES: Schemas['LoanState'][] = ['active', 'overdue', 'written_of
 interface LoanPickerSheetProps {
   title: string;
   subtitle?: string;
-  clientId?: string;
   excludedLoanId?: string;
   states?: Schemas['LoanState'][];
   /** The parent closes the sheet, or replaces it with the next step. */
@@ -20,10 +28,10 @@ interface LoanPickerSheetProps {
 }
 
 export function LoanPickerSheet(props: LoanPickerSheetProps) {
-  const { clientId, excludedLoanId, states = PAYABLE_STATES, onPick, ...sheet } = props;
+  const { excludedLoanId, states = PAYABLE_STATES, onPick, ...sheet } = props;
   const { t } = useTranslation();
   const { box, search } = useSearchText();
-  const query = useLoans({ search, clientId, state: states, limit: ROW_LIMIT });
+  const query = useLoans({ search, state: states, limit: ROW_LIMIT });
   const loans = listItems(query.data).filter(loan => loan.id !== excludedLoanId);
   return (
     <Sheet {...sheet}>
@@ -31,7 +39,15 @@ export function LoanPickerSheet(props: LoanPickerSheetProps) {
       <QueryView query={query} skeletonRowCount={3}>
         {() =>
           loans.length === 0 ? (
-            <NoMatchesState />
+            search ? (
+              <NoMatchesState />
+            ) : (
+              <EmptyState
+                icon="hand-coin-outline"
+                title={t('loans.list.emptyTitle')}
+                message={t('loans.list.emptyMessage')}
+              />
+            )
           ) : (
             <RowGroup>
               {loans.map(loan => (

@@ -16,13 +16,13 @@ const schema = z.object({ body: smsBodySchema });
 export function BulkSmsForm({ onQueued }: { onQueued: (batchId: string) => void }) {
   const { t } = useTranslation();
   const form = useZodForm(schema, { body: '' });
-  const previewBulkSms = usePreviewBulkSms();
+  const previewRequest = usePreviewBulkSms();
   const [group, setGroup] = useState<BulkSmsGroup>({ audience: 'overdue' });
   const [review, setReview] = useState<BulkSmsReview | null>(null);
 
   async function openReview({ body }: z.output<typeof schema>) {
     const draft = { ...group, body };
-    setReview({ draft, preview: await previewBulkSms.mutateAsync({ body: draft }) });
+    setReview({ draft, preview: await previewRequest.mutateAsync({ body: draft }) });
   }
 
   return (

@@ -17,12 +17,12 @@ interface BulkSmsReviewSheetProps extends BulkSmsReview {
 
 export function BulkSmsReviewSheet({ draft, preview, onQueued, onClose }: BulkSmsReviewSheetProps) {
   const { t } = useTranslation();
-  const sendBulkSms = useSendBulkSms();
+  const sending = useSendBulkSms();
   const subtitle = t(`messaging.audiences.${draft.audience}`);
 
-  async function send() {
+  async function sendBulkSms() {
     const body = { ...draft, maxRecipientCount: preview.recipientCount };
-    onQueued((await sendBulkSms.mutateAsync({ body })).id);
+    onQueued((await sending.mutateAsync({ body })).id);
   }
 
   if (!preview.firstMessage) {
@@ -38,7 +38,7 @@ export function BulkSmsReviewSheet({ draft, preview, onQueued, onClose }: BulkSm
       title={t('messaging.bulk.reviewTitle')}
       subtitle={subtitle}
       confirmLabel={t('messaging.bulk.confirm', { count: preview.recipientCount })}
-      onConfirm={send}
+      onConfirm={sendBulkSms}
       onClose={onClose}
     >
       <Counts preview={preview} />

@@ -13,11 +13,11 @@ interface SmsMessageSheetProps {
 
 export function SmsMessageSheet({ message, onClose }: SmsMessageSheetProps) {
   const { t } = useTranslation();
-  const resendSms = useResendSms();
+  const resending = useResendSms();
   const sheet = { title: message.clientName, subtitle: formatPhone(message.phone), onClose };
 
-  async function resend() {
-    await resendSms.mutateAsync({ params: { path: { message_id: message.id } } });
+  async function resendSms() {
+    await resending.mutateAsync({ params: { path: { message_id: message.id } } });
     showToast(t('messaging.queued'));
   }
 
@@ -26,7 +26,7 @@ export function SmsMessageSheet({ message, onClose }: SmsMessageSheetProps) {
       {...sheet}
       confirmLabel={t('messaging.log.resend')}
       cancelLabel={t('common.close')}
-      onConfirm={resend}
+      onConfirm={resendSms}
     >
       <MessageDetails message={message} />
     </ConfirmationSheet>

@@ -24,7 +24,7 @@ interface SmsSheetProps {
 export function SmsSheet({ client, loanId, onClose }: SmsSheetProps) {
   const { t } = useTranslation();
   const form = useZodForm(schema, { body: '' });
-  const sendSms = useSendClientSms();
+  const sending = useSendClientSms();
   const settings = useSmsSettings();
   const sheet = {
     title: t('messaging.sendSms'),
@@ -32,8 +32,8 @@ export function SmsSheet({ client, loanId, onClose }: SmsSheetProps) {
     onClose,
   };
 
-  async function send({ body }: z.output<typeof schema>) {
-    await sendSms.mutateAsync({ body: { clientId: client.id, loanId, body } });
+  async function sendSms({ body }: z.output<typeof schema>) {
+    await sending.mutateAsync({ body: { clientId: client.id, loanId, body } });
     showToast(t('messaging.queued'));
     onClose();
   }
@@ -50,7 +50,7 @@ export function SmsSheet({ client, loanId, onClose }: SmsSheetProps) {
     );
   }
   return (
-    <FormSheet {...sheet} form={form} submitLabel={t('messaging.send')} onSubmit={send}>
+    <FormSheet {...sheet} form={form} submitLabel={t('messaging.send')} onSubmit={sendSms}>
       <TemplateChips onSelect={body => form.setValue('body', body, { shouldValidate: true })} />
       <SmsBodyField
         control={form.control}

@@ -21,27 +21,27 @@ export function SmsTemplateFormScreen({ route }: RouteProps<'SmsTemplateForm'>) 
     ? (template.name ?? t(`messaging.events.${event}`))
     : t('messaging.templates.new');
   const form = useZodForm(schema, { name: template ? title : '', body: template?.body ?? '' });
-  const createTemplate = useCreateSmsTemplate();
-  const updateTemplate = useUpdateSmsTemplate();
-  const deleteTemplate = useDeleteSmsTemplate();
+  const creation = useCreateSmsTemplate();
+  const update = useUpdateSmsTemplate();
+  const deletion = useDeleteSmsTemplate();
   const [isDeleting, setIsDeleting] = useState(false);
 
-  async function save({ name, body }: z.output<typeof schema>) {
+  async function saveTemplate({ name, body }: z.output<typeof schema>) {
     if (template) {
-      await updateTemplate.mutateAsync({
+      await update.mutateAsync({
         params: { path: { template_id: template.id } },
         body: { name: event === 'custom' ? name : null, body },
       });
     } else {
-      await createTemplate.mutateAsync({ body: { name, body } });
+      await creation.mutateAsync({ body: { name, body } });
     }
     showToast(t('messaging.templates.saved'));
     navigation.goBack();
   }
 
-  async function confirmDelete(templateId: string) {
+  async function deleteTemplate(templateId: string) {
     form.reset();
-    await deleteTemplate.mutateAsync({ params: { path: { template_id: templateId } } });
+    await deletion.mutateAsync({ params: { path: { template_id: templateId } } });
     showToast(t('messaging.templates.deleted'));
     navigation.goBack();
   }
@@ -57,7 +57,7 @@ export function SmsTemplateFormScreen({ route }: RouteProps<'SmsTemplateForm'>) 
       title={title}
       headerAction={template?.event === 'custom' ? deleteAction : undefined}
       form={form}
-      onSubmit={save}
+      onSubmit={saveTemplate}
     >
       {event === 'custom' ? (
         <TextField control={form.control} name="name" label={t('messaging.templates.name')} />
@@ -76,7 +76,7 @@ export function SmsTemplateFormScreen({ route }: RouteProps<'SmsTemplateForm'>) 
           subtitle={title}
           message={t('messaging.templates.deleteMessage')}
           confirmLabel={t('messaging.templates.delete')}
-          onConfirm={() => confirmDelete(template.id)}
+          onConfirm={() => deleteTemplate(template.id)}
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -75,11 +75,11 @@ export function SmsTemplatesScreen() {
 function LanguageSection() {
   const { t } = useTranslation();
   const { data: settings } = useSmsSettings();
-  const updateSettings = useUpdateSmsSettings();
+  const update = useUpdateSmsSettings();
 
   function changeLanguage(language: Schemas['SmsLanguage']) {
     const onSuccess = () => showToast(t(`messaging.templates.languageChanged.${language}`));
-    updateSettings.mutate({ body: { language } }, { onSuccess, onError: showErrorToast });
+    update.mutate({ body: { language } }, { onSuccess, onError: showErrorToast });
   }
 
   return (

@@ -14,26 +14,28 @@ export function HeldReceiptCard({ held, onAccept, onDismiss }: HeldReceiptCardPr
   const { t } = useTranslation();
   return (
     <Card>
-      <Column gap="md">
-        <Row>
-          <IconTile name="pause-circle-outline" tone="warning" />
-          <Column isFlexible>
-            <Text weight="semibold">{t(`paybill.held.reasons.${held.reason}`)}</Text>
-            <Text variant="secondary" color="muted">
-              {formatInstant(held.receivedAt)}
-            </Text>
-          </Column>
-        </Row>
+      <Row>
+        <IconTile name="pause-circle-outline" tone="warning" />
+        <Column isFlexible>
+          <Text weight="semibold">{t(`paybill.held.reasons.${held.reason}`)}</Text>
+          <Text variant="secondary" color="muted">
+            {formatInstant(held.receivedAt)}
+          </Text>
+        </Column>
+      </Row>
+      {held.receipt ? (
         <HeldReceiptContent held={held} />
-        <Row wraps gap="sm" justify="flex-end">
-          <Button variant="plain" label={t('paybill.held.dismiss')} onPress={onDismiss} />
-          <Button
-            variant="tinted"
-            label={t(held.receipt ? 'paybill.held.accept' : 'paybill.held.enter')}
-            onPress={onAccept}
-          />
-        </Row>
-      </Column>
+      ) : (
+        <Text color="muted">{t('paybill.held.unreadableHint')}</Text>
+      )}
+      <Row wraps gap="sm" justify="flex-end">
+        <Button variant="plain" label={t('paybill.held.dismiss')} onPress={onDismiss} />
+        <Button
+          variant="tinted"
+          label={t(held.receipt ? 'paybill.held.accept' : 'paybill.held.enter')}
+          onPress={onAccept}
+        />
+      </Row>
     </Card>
   );
 }

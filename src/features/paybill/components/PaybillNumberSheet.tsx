@@ -16,11 +16,11 @@ interface PaybillNumberSheetProps {
 
 export function PaybillNumberSheet({ paybill, onClose }: PaybillNumberSheetProps) {
   const { t } = useTranslation();
-  const updateSettings = useUpdatePaybillSettings();
+  const update = useUpdatePaybillSettings();
   const form = useZodForm(schema, { paybill: paybill ?? '' });
 
   async function saveNumber(body: z.infer<typeof schema>) {
-    await updateSettings.mutateAsync({ body });
+    await update.mutateAsync({ body });
     showToast(t('common.saved'));
     onClose();
   }

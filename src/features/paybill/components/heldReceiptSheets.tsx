@@ -2,7 +2,6 @@ import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/api/types';
-import { useDevice } from '@/device/DeviceContext';
 import { getToday, toInstant, toLocalDate } from '@/lib/dates';
 import { allowText, amountSchema, requireText, selectionSchema } from '@/lib/validation';
 import {
@@ -28,15 +27,13 @@ interface HeldReceiptSheetProps {
 /** Confirms a receipt that can be read, and asks for the fields of one that cannot. */
 export function AcceptSheet({ held, onClose }: HeldReceiptSheetProps) {
   const { t } = useTranslation();
-  const device = useDevice();
-  const acceptHeldReceipt = useAcceptHeldReceipt();
+  const acceptance = useAcceptHeldReceipt();
 
   async function acceptReceipt(correction?: Correction) {
-    await acceptHeldReceipt.mutateAsync({
+    await acceptance.mutateAsync({
       params: { path: { held_receipt_id: held.id } },
       body: { correction },
     });
-    device.playConfirmationHaptic();
     showToast(t('paybill.held.accepted'));
   }
 
@@ -115,10 +112,10 @@ function CorrectionSheet({ held, onAccept, onClose }: CorrectionSheetProps) {
 
 export function DismissSheet({ held, onClose }: HeldReceiptSheetProps) {
   const { t } = useTranslation();
-  const dismissHeldReceipt = useDismissHeldReceipt();
+  const dismissal = useDismissHeldReceipt();
 
-  async function confirmDismissal(reason: string) {
-    await dismissHeldReceipt.mutateAsync({
+  async function dismissReceipt(reason: string) {
+    await dismissal.mutateAsync({
       params: { path: { held_receipt_id: held.id } },
       body: { reason },
     });
@@ -131,7 +128,7 @@ export function DismissSheet({ held, onClose }: HeldReceiptSheetProps) {
       title={t('paybill.held.dismissTitle')}
       message={t('paybill.held.dismissMessage')}
       confirmLabel={t('paybill.held.dismiss')}
-      onConfirm={confirmDismissal}
+      onConfirm={dismissReceipt}
       onClose={onClose}
     />
   );

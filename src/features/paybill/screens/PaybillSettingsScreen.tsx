@@ -49,7 +49,7 @@ export function PaybillSettingsScreen() {
 
 function PaybillSettingsBody({ settings }: { settings: Schemas['PaybillSettings'] }) {
   const { t } = useTranslation();
-  const rotateToken = useRotatePaybillToken();
+  const rotation = useRotatePaybillToken();
   const { paybill, lastReceiptAt, urlProblem } = settings;
   return (
     <>
@@ -78,7 +78,7 @@ function PaybillSettingsBody({ settings }: { settings: Schemas['PaybillSettings'
         </Text>
         {urlProblem && <Notice tone="warning" message={t(`paybill.urlProblems.${urlProblem}`)} />}
       </Section>
-      <RotationSection keyPrefix="paybill.rotate" onRotate={() => rotateToken.mutateAsync({})} />
+      <RotationSection keyPrefix="paybill.rotate" onRotate={() => rotation.mutateAsync({})} />
     </>
   );
 }

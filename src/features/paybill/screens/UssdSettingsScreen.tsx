@@ -36,11 +36,11 @@ export function UssdSettingsScreen() {
 
 function UssdSettingsBody({ settings }: { settings: Schemas['UssdSettings'] }) {
   const { t } = useTranslation();
-  const updateSettings = useUpdateUssdSettings();
-  const rotateToken = useRotateUssdToken();
+  const update = useUpdateUssdSettings();
+  const rotation = useRotateUssdToken();
 
   function setEnabled(enabled: boolean) {
-    updateSettings.mutate(
+    update.mutate(
       { body: { enabled } },
       {
         onSuccess: () => showToast(t(enabled ? 'paybill.ussd.turnedOn' : 'paybill.ussd.turnedOff')),
@@ -57,7 +57,7 @@ function UssdSettingsBody({ settings }: { settings: Schemas['UssdSettings'] }) {
           label={t('paybill.ussd.enabled')}
           description={t('paybill.ussd.enabledHint')}
           value={settings.enabled}
-          isDisabled={updateSettings.isPending}
+          isDisabled={update.isPending}
           onChange={setEnabled}
         />
       </RowGroup>
@@ -82,10 +82,7 @@ function UssdSettingsBody({ settings }: { settings: Schemas['UssdSettings'] }) {
           {t('paybill.ussd.providerHint')}
         </Text>
       </Section>
-      <RotationSection
-        keyPrefix="paybill.ussd.rotate"
-        onRotate={() => rotateToken.mutateAsync({})}
-      />
+      <RotationSection keyPrefix="paybill.ussd.rotate" onRotate={() => rotation.mutateAsync({})} />
     </>
   );
 }

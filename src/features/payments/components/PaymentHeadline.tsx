@@ -13,35 +13,33 @@ export function PaymentHeadline({ payment }: { payment: Schemas['PaymentDetail']
     : formatInstant(payment.paidAt);
   return (
     <Card>
-      <Column gap="md">
-        <Row>
-          <PaymentIcon payment={payment} size={44} />
-          <Column isFlexible>
-            <Text variant="subheading">{getPayerTitle(payment)}</Text>
-            <Text variant="secondary" color="muted">
-              {paidAt}
-            </Text>
-          </Column>
-        </Row>
-        <Row wraps gap="sm" justify="space-between">
-          <Money
-            variant="display"
-            amount={payment.amount}
-            color={payment.reversedAt ? 'muted' : undefined}
-            style={!!payment.reversedAt && { textDecorationLine: 'line-through' }}
-          />
-          <StateBadge state={payment.matchState} />
-        </Row>
-        {payment.matchState === 'unmatched' && (
-          <Text color="muted">
-            {payment.accountRef
-              ? t('payments.detail.unknownAccount', {
-                  account: formatAccountRef(payment.accountRef),
-                })
-              : t('payments.detail.missingAccount')}
+      <Row>
+        <PaymentIcon payment={payment} size={44} />
+        <Column isFlexible>
+          <Text variant="subheading">{getPayerTitle(payment)}</Text>
+          <Text variant="secondary" color="muted">
+            {paidAt}
           </Text>
-        )}
-      </Column>
+        </Column>
+      </Row>
+      <Row wraps gap="sm" justify="space-between">
+        <Money
+          variant="display"
+          amount={payment.amount}
+          color={payment.reversedAt ? 'muted' : undefined}
+          style={!!payment.reversedAt && { textDecorationLine: 'line-through' }}
+        />
+        <StateBadge state={payment.matchState} />
+      </Row>
+      {payment.matchState === 'unmatched' && (
+        <Text color="muted">
+          {payment.accountRef
+            ? t('payments.detail.unknownAccount', {
+                account: formatAccountRef(payment.accountRef),
+              })
+            : t('payments.detail.missingAccount')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
+import { describeLoan } from '@/features/loans/descriptions';
 import { formatMoney } from '@/lib/money';
 import { Button, Card, Column, Divider, IconTile, KeyValue, Money, Sheet, Text } from '@/ui';
 import { ShareReceiptButton } from './ShareReceiptButton';
@@ -16,7 +17,7 @@ export function PaymentResultSheet({ payment, onClose }: PaymentResultSheetProps
   return (
     <Sheet
       title={t('payments.result.title')}
-      subtitle={`${loan?.clientName} · ${loan?.accountNo}`}
+      subtitle={loan ? describeLoan(loan) : undefined}
       onClose={onClose}
       actions={
         <>
@@ -36,15 +37,13 @@ export function PaymentResultSheet({ payment, onClose }: PaymentResultSheetProps
       </Column>
       {loan && split && (
         <Card isInset>
-          <Column gap="sm">
-            <SplitLines split={split} />
-            <Divider />
-            <KeyValue
-              isTotal
-              label={t('payments.result.newBalance')}
-              value={formatMoney(loan.balance)}
-            />
-          </Column>
+          <SplitLines split={split} />
+          <Divider />
+          <KeyValue
+            isTotal
+            label={t('payments.result.newBalance')}
+            value={formatMoney(loan.balance)}
+          />
         </Card>
       )}
     </Sheet>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { Card, Column, KeyValue, Section } from '@/ui';
+import { Card, KeyValue, Section } from '@/ui';
 import { formatPayerPhone, getSourceName } from '../labels';
 
 export function ReceiptFacts({ payment }: { payment: Schemas['PaymentDetail'] }) {
@@ -25,11 +25,9 @@ export function ReceiptFacts({ payment }: { payment: Schemas['PaymentDetail'] })
   return (
     <Section title={t('payments.detail.receipt')}>
       <Card>
-        <Column gap="md">
-          {facts.map(
-            ({ label, value }) => !!value && <KeyValue key={label} label={label} value={value} />,
-          )}
-        </Column>
+        {facts.map(
+          ({ label, value }) => !!value && <KeyValue key={label} label={label} value={value} />,
+        )}
       </Card>
     </Section>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/api/types';
 import { useDevice } from '@/device/DeviceContext';
+import { describeLoan } from '@/features/loans/descriptions';
 import { getToday, toInstant, toLocalDate } from '@/lib/dates';
 import { isZero, toAmountInput } from '@/lib/money';
 import { allowText, amountSchema, selectionSchema } from '@/lib/validation';
@@ -65,7 +66,7 @@ interface PaymentFormSheetProps extends RecordPaymentSheetProps {
 function PaymentFormSheet({ loan, onRecorded, onClose }: PaymentFormSheetProps) {
   const { t } = useTranslation();
   const device = useDevice();
-  const recordPayment = useRecordPayment();
+  const recording = useRecordPayment();
   const form = useZodForm(schema, {
     amount: '',
     source: 'cash',
@@ -75,21 +76,21 @@ function PaymentFormSheet({ loan, onRecorded, onClose }: PaymentFormSheetProps) 
   // A retry must send the same body, so that the server recognizes it as the same payment.
   const [openedAt] = useState(() => new Date().toISOString());
 
-  async function submitPayment({ paidAt: date, ...values }: Values) {
+  async function recordPayment({ paidAt: date, ...values }: Values) {
     const paidAt = date === toLocalDate(openedAt) ? openedAt : toInstant(date);
-    onRecorded(await recordPayment.mutateAsync({ body: { ...values, loanId: loan.id, paidAt } }));
+    onRecorded(await recording.mutateAsync({ body: { ...values, loanId: loan.id, paidAt } }));
     device.playConfirmationHaptic();
   }
 
   return (
     <FormSheet
       title={t('payments.record.title')}
-      subtitle={`${loan.clientName} · ${loan.accountNo}`}
+      subtitle={describeLoan(loan)}
       form={form}
       submitLabel={({ amount }) =>
         amount ? t('payments.record.confirmAmount', { amount }) : t('payments.record.confirm')
       }
-      onSubmit={submitPayment}
+      onSubmit={recordPayment}
       onClose={onClose}
     >
       <Column gap="xs">

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { Avatar, Badge, Card, Column, Icon, Notice, QueryView, Row, Section, Text } from '@/ui';
+import { Badge, Card, Icon, Notice, QueryView, Row, Section } from '@/ui';
 import { useLoanSuggestions } from '../api';
+import { LoanBalanceRow } from './LoanBalanceRow';
 
 interface SuggestionsSectionProps {
   paymentId: string;
@@ -45,23 +46,12 @@ function SuggestionCard({ suggestion: { loan, reasons }, onPress }: SuggestionCa
   const { t } = useTranslation();
   return (
     <Card onPress={onPress}>
-      <Column gap="md">
-        <Row>
-          <Avatar name={loan.clientName} />
-          <Column isFlexible>
-            <Text weight="semibold">{loan.clientName}</Text>
-            <Text variant="secondary" color="muted">
-              {t('payments.detail.loanBalance', loan)}
-            </Text>
-          </Column>
-          <Icon name="chevron-right" color="muted" />
-        </Row>
-        <Row wraps gap="xs">
-          {reasons.map(reason => (
-            <Badge key={reason} tone="info" label={t(`payments.suggestions.reasons.${reason}`)} />
-          ))}
-        </Row>
-      </Column>
+      <LoanBalanceRow loan={loan} accessory={<Icon name="chevron-right" color="muted" />} />
+      <Row wraps gap="xs">
+        {reasons.map(reason => (
+          <Badge key={reason} tone="info" label={t(`payments.suggestions.reasons.${reason}`)} />
+        ))}
+      </Row>
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { useDevice } from '@/device/DeviceContext';
-import { Avatar, Card, Column, ConfirmationSheet, ReasonSheet, Row, showToast, Text } from '@/ui';
+import { describeLoan } from '@/features/loans/descriptions';
+import { Card, ConfirmationSheet, ReasonSheet, showToast } from '@/ui';
 import { useAssignPayment, useMovePayment } from '../api';
 import { describePayment } from '../labels';
+import { LoanBalanceRow } from './LoanBalanceRow';
 
 export type TargetLoan = Pick<
   Schemas['PaymentLoan'],
@@ -18,15 +19,13 @@ interface AssignmentSheetProps {
 
 export function AssignSheet({ payment, loan, onClose }: AssignmentSheetProps) {
   const { t } = useTranslation();
-  const device = useDevice();
-  const assignPayment = useAssignPayment();
+  const assignment = useAssignPayment();
 
-  async function confirmAssignment() {
-    const assigned = await assignPayment.mutateAsync({
+  async function assignPayment() {
+    const assigned = await assignment.mutateAsync({
       params: { path: { payment_id: payment.id } },
       body: { loanId: loan.id },
     });
-    device.playConfirmationHaptic();
     showToast(t('payments.assign.done', { balance: assigned.loan?.balance }));
   }
 
@@ -36,19 +35,11 @@ export function AssignSheet({ payment, loan, onClose }: AssignmentSheetProps) {
       subtitle={describePayment(payment)}
       message={t('payments.assign.message')}
       confirmLabel={t('payments.assign.confirm', { amount: payment.amount })}
-      onConfirm={confirmAssignment}
+      onConfirm={assignPayment}
       onClose={onClose}
     >
       <Card isInset>
-        <Row>
-          <Avatar name={loan.clientName} />
-          <Column isFlexible>
-            <Text weight="semibold">{loan.clientName}</Text>
-            <Text variant="secondary" color="muted">
-              {t('payments.detail.loanBalance', loan)}
-            </Text>
-          </Column>
-        </Row>
+        <LoanBalanceRow loan={loan} />
       </Card>
     </ConfirmationSheet>
   );
@@ -56,28 +47,26 @@ export function AssignSheet({ payment, loan, onClose }: AssignmentSheetProps) {
 
 export function MoveSheet({ payment, loan, onClose }: AssignmentSheetProps) {
   const { t } = useTranslation();
-  const device = useDevice();
-  const movePayment = useMovePayment();
+  const move = useMovePayment();
 
-  async function confirmMove(reason: string) {
-    await movePayment.mutateAsync({
+  async function movePayment(reason: string) {
+    await move.mutateAsync({
       params: { path: { payment_id: payment.id } },
       body: { loanId: loan.id, reason },
     });
-    device.playConfirmationHaptic();
     showToast(t('payments.move.done'));
   }
 
   return (
     <ReasonSheet
       title={t('payments.move.title')}
-      subtitle={`${loan.clientName} · ${loan.accountNo}`}
+      subtitle={describeLoan(loan)}
       message={t('payments.move.message', {
         name: payment.loan?.clientName,
         accountNo: payment.loan?.accountNo,
       })}
       confirmLabel={t('payments.move.confirm', { amount: payment.amount })}
-      onConfirm={confirmMove}
+      onConfirm={movePayment}
       onClose={onClose}
     />
   );

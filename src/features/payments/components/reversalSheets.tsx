@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/api/types';
-import { useDevice } from '@/device/DeviceContext';
 import { noteSchema } from '@/lib/validation';
 import {
   CashAccountField,
@@ -22,15 +21,13 @@ interface ReversalSheetProps {
 
 export function ReverseSheet({ payment, onClose }: ReversalSheetProps) {
   const { t } = useTranslation();
-  const device = useDevice();
-  const reversePayment = useReversePayment();
+  const reversal = useReversePayment();
 
-  async function confirmReversal(reason: string) {
-    await reversePayment.mutateAsync({
+  async function reversePayment(reason: string) {
+    await reversal.mutateAsync({
       params: { path: { payment_id: payment.id } },
       body: { reason },
     });
-    device.playConfirmationHaptic();
     showToast(t('payments.reverse.done'));
   }
 
@@ -41,7 +38,7 @@ export function ReverseSheet({ payment, onClose }: ReversalSheetProps) {
       subtitle={describePayment(payment)}
       message={t(`payments.reverse.${payment.loan ? 'matchedMessage' : 'unmatchedMessage'}`)}
       confirmLabel={t('payments.reverse.confirm', { amount: payment.amount })}
-      onConfirm={confirmReversal}
+      onConfirm={reversePayment}
       onClose={onClose}
     />
   );
@@ -51,13 +48,11 @@ const refundSchema = z.object({ method: z.enum(['mpesa', 'cash', 'bank']), reaso
 
 export function RefundSheet({ payment, onClose }: ReversalSheetProps) {
   const { t } = useTranslation();
-  const device = useDevice();
-  const refundPayment = useRefundPayment();
+  const refund = useRefundPayment();
   const form = useZodForm(refundSchema, { method: 'mpesa', reason: '' });
 
-  async function submitRefund(body: z.infer<typeof refundSchema>) {
-    await refundPayment.mutateAsync({ params: { path: { payment_id: payment.id } }, body });
-    device.playConfirmationHaptic();
+  async function refundPayment(body: z.infer<typeof refundSchema>) {
+    await refund.mutateAsync({ params: { path: { payment_id: payment.id } }, body });
     showToast(t('payments.refund.done'));
     onClose();
   }
@@ -68,7 +63,7 @@ export function RefundSheet({ payment, onClose }: ReversalSheetProps) {
       subtitle={describePayment(payment)}
       form={form}
       submitLabel={t('payments.refund.confirm', { amount: payment.amount })}
-      onSubmit={submitRefund}
+      onSubmit={refundPayment}
       onClose={onClose}
     >
       <Text color="muted">{t('payments.refund.message')}</Text>

@@ -11,12 +11,12 @@ import {
   KeyValue,
   showToast,
   Text,
-  TextField,
   useZodForm,
 } from '@/ui';
 import { buildLoanParams, useDisburseLoan } from '../../api';
 import { describeLoan } from '../../descriptions';
 import type { LoanSheetProps } from './LoanSheetProps';
+import { PayoutReferenceField } from './PayoutReferenceField';
 
 const schema = z.object({
   method: z.enum(['mpesa', 'cash', 'bank']),
@@ -52,15 +52,7 @@ export function DisburseSheet({ loan, onClose }: LoanSheetProps) {
         <KeyValue isTotal label={t('loans.cost.received')} value={formatMoney(amount)} />
       </Card>
       <CashAccountField control={form.control} name="method" label={t('loans.disburse.method')} />
-      <TextField
-        isOptional
-        control={form.control}
-        name="reference"
-        label={t('loans.overview.reference')}
-        hint={t('loans.disburse.referenceHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <PayoutReferenceField control={form.control} name="reference" />
       <DateField control={form.control} name="disbursedOn" label={t('common.date')} max={today} />
       <Text variant="secondary" color="muted">
         {t('loans.disburse.message')}

@@ -10,12 +10,12 @@ import {
   listItems,
   QueryView,
   showToast,
-  TextField,
   useZodForm,
 } from '@/ui';
 import { buildLoanParams, useLoans, useMoveCredit, useRefundCredit } from '../../api';
 import { describeLoan } from '../../descriptions';
 import type { LoanSheetProps } from './LoanSheetProps';
+import { PayoutReferenceField } from './PayoutReferenceField';
 
 const refundSchema = z.object({
   amount: amountSchema,
@@ -56,15 +56,7 @@ export function RefundCreditSheet({ loan, onClose }: LoanSheetProps) {
         hint={t('loans.withdrawal.hint', { amount: loan.credit })}
       />
       <CashAccountField control={form.control} name="method" label={t('loans.disburse.method')} />
-      <TextField
-        isOptional
-        control={form.control}
-        name="reference"
-        label={t('loans.overview.reference')}
-        hint={t('loans.disburse.referenceHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <PayoutReferenceField control={form.control} name="reference" />
     </FormSheet>
   );
 }

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePermission } from '@/api/currentUser';
 import { useClient } from '@/features/clients/api';
+import { CreditLimitSheet } from '@/features/clients/components/CreditLimitSheet';
 import { isZero } from '@/lib/money';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { Avatar, MenuRow, Notice, QueryView, RowGroup } from '@/ui';
 import { useCreditProfile } from '../../api';
 
@@ -13,13 +15,11 @@ interface ApplicantCardProps {
 /** The client, what they may borrow, and why if that is nothing. */
 export function ApplicantCard({ clientId, onChange }: ApplicantCardProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const canControlCredit = usePermission('control_credit');
   const clientQuery = useClient(clientId);
   const { data: profile } = useCreditProfile(clientId);
-  const openClient = {
-    label: t('loans.application.openClient'),
-    onPress: () => navigation.push('Client', { clientId }),
-  };
+  const [isSettingLimit, setIsSettingLimit] = useState(false);
+  const limitAction = { label: t('loans.credit.setLimit'), onPress: () => setIsSettingLimit(true) };
   return (
     <>
       <QueryView query={clientQuery} skeletonRowCount={1}>
@@ -42,7 +42,14 @@ export function ApplicantCard({ clientId, onChange }: ApplicantCardProps) {
         <Notice tone="danger" message={t('loans.errors.client_cannot_borrow')} />
       )}
       {profile?.canBorrow && isZero(profile.creditLimit) && (
-        <Notice tone="warning" message={t('loans.application.noLimit')} action={openClient} />
+        <Notice
+          tone="warning"
+          message={t('loans.credit.noLimit')}
+          action={canControlCredit ? limitAction : undefined}
+        />
+      )}
+      {isSettingLimit && clientQuery.data && (
+        <CreditLimitSheet client={clientQuery.data} onClose={() => setIsSettingLimit(false)} />
       )}
     </>
   );

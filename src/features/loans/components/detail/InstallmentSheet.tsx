@@ -41,10 +41,7 @@ export function InstallmentSheet({ loan, installment, onClose }: InstallmentShee
         )}
       </Column>
       <Card isInset>
-        <KeyValue
-          label={t('loans.schedule.principal')}
-          value={formatMoney(installment.principalDue)}
-        />
+        <KeyValue label={t('loans.cost.principal')} value={formatMoney(installment.principalDue)} />
         <KeyValue label={t('loans.cost.interest')} value={formatMoney(installment.interestDue)} />
         <KeyValue
           label={t('loans.schedule.penalty')}

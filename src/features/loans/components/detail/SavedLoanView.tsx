@@ -66,7 +66,7 @@ function SavedFigures({ loan }: { loan: Loan }) {
         <KeyValue isTotal label={t('loans.overview.balance')} value={formatMoney(loan.balance)} />
         {!isZero(loan.arrears) && (
           <KeyValue
-            label={t('loans.saved.arrears')}
+            label={t('loans.overview.arrears')}
             value={formatMoney(loan.arrears)}
             color="danger"
           />
@@ -77,7 +77,7 @@ function SavedFigures({ loan }: { loan: Loan }) {
             value={formatMoney(loan.nextDueAmount)}
           />
         )}
-        <KeyValue label={t('loans.saved.accountNo')} value={loan.accountNo} />
+        <KeyValue label={t('loans.overview.accountNo')} value={loan.accountNo} />
       </Card>
     </>
   );
