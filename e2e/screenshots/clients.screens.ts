@@ -1,6 +1,7 @@
 import type { ApiUser } from '../support/ApiUser';
 import type { AppDriver } from '../support/AppDriver';
 import { captureScenes } from '../support/scenes';
+import { openAndPress, openRoute } from '../support/steps';
 
 /** The newest demo document belongs to a client who has a loan. */
 async function openBorrower(app: AppDriver, user: ApiUser) {
@@ -9,12 +10,7 @@ async function openBorrower(app: AppDriver, user: ApiUser) {
 }
 
 function pressOnBorrower(...controlNames: string[]) {
-  return async (app: AppDriver, user: ApiUser) => {
-    await openBorrower(app, user);
-    for (const name of controlNames) {
-      await app.press(name);
-    }
-  };
+  return openAndPress(openBorrower, ...controlNames);
 }
 
 function openFirstClient(query: string, route = 'Client') {
@@ -27,7 +23,7 @@ captureScenes('clients', [
   { name: 'profile', open: openBorrower },
   { name: 'long-name', isStatic: true, open: openFirstClient('search=kariuki-otieno') },
   { name: 'blacklisted', isStatic: true, open: openFirstClient('status=blacklisted') },
-  ...['Details', 'Payments', 'Documents', 'SMS', 'Notes'].map(tab => ({
+  ...['Details', 'Payments', 'Documents', 'SMS', 'Follow-ups'].map(tab => ({
     name: `tab-${tab.toLowerCase()}`,
     isStatic: true,
     open: pressOnBorrower(tab),
@@ -36,5 +32,10 @@ captureScenes('clients', [
   { name: 'limit', isStatic: true, open: pressOnBorrower('Adjust limit') },
   { name: 'blacklist', isStatic: true, open: pressOnBorrower('More actions', 'Blacklist client') },
   { name: 'new', isStatic: true, open: app => app.navigate('ClientForm') },
+  {
+    name: 'photo-source',
+    isStatic: true,
+    open: openAndPress(openRoute('ClientForm'), 'Add a photo'),
+  },
   { name: 'edit', isStatic: true, open: openFirstClient('limit=1', 'ClientForm') },
 ]);

@@ -1,5 +1,5 @@
-import type { AppDriver } from '../support/AppDriver';
 import { captureScenes } from '../support/scenes';
+import { openAndPress, openRoute } from '../support/steps';
 
 const WORKLISTS = [
   'due_today',
@@ -10,23 +10,18 @@ const WORKLISTS = [
   'promises_kept',
 ];
 
-async function openAndPress(app: AppDriver, route: string, control: string | RegExp) {
-  await app.navigate(route);
-  await app.press(control);
-}
-
 captureScenes('collections', [
   { name: 'overdue', open: app => app.navigate('Overdue') },
   ...WORKLISTS.map(worklist => ({
     name: `collect-${worklist.replaceAll('_', '-')}`,
     role: 'officer' as const,
-    open: (app: AppDriver) => app.navigate('Collect', { worklist }),
+    open: openRoute('Collect', { worklist }),
   })),
   {
     name: 'follow-up-sheet',
     isStatic: true,
-    open: async app => {
-      await openAndPress(app, 'Overdue', /^Add follow-up for/);
+    open: async (app, user) => {
+      await openAndPress(openRoute('Overdue'), /^Add follow-up for/)(app, user);
       await app.press('Visited');
       await app.pickDate('Promised to pay by', '2099-03-12');
     },
@@ -35,11 +30,11 @@ captureScenes('collections', [
   {
     name: 'reminder-days-sheet',
     isStatic: true,
-    open: app => openAndPress(app, 'ReminderSettings', /Due soon/),
+    open: openAndPress(openRoute('ReminderSettings'), /Due soon/),
   },
   {
     name: 'run-now-sheet',
     isStatic: true,
-    open: app => openAndPress(app, 'ReminderSettings', 'Run now'),
+    open: openAndPress(openRoute('ReminderSettings'), 'Run now'),
   },
 ]);

@@ -1,13 +1,8 @@
-import type { AppDriver } from '../support/AppDriver';
 import { captureScenes } from '../support/scenes';
+import { openAndPress, openRoute } from '../support/steps';
 
 function pressInList(...controlNames: (string | RegExp)[]) {
-  return async (app: AppDriver) => {
-    await app.navigate('Documents');
-    for (const name of controlNames) {
-      await app.press(name);
-    }
-  };
+  return openAndPress(openRoute('Documents'), ...controlNames);
 }
 
 const chooseInstitution = pressInList('Add document', 'The institution');
@@ -20,12 +15,14 @@ captureScenes('documents', [
   { name: 'remove', isStatic: true, open: pressInList(/^Actions for/, 'Remove') },
   { name: 'owner', isStatic: true, open: pressInList('Add document') },
   { name: 'client-picker', isStatic: true, open: pressInList('Add document', 'A client') },
+  { name: 'loan-picker', isStatic: true, open: pressInList('Add document', 'A loan') },
+  { name: 'employee-picker', isStatic: true, open: pressInList('Add document', 'An employee') },
   { name: 'source', isStatic: true, open: chooseInstitution },
   {
     name: 'upload',
     isStatic: true,
-    open: async app => {
-      await chooseInstitution(app);
+    open: async (app, user) => {
+      await chooseInstitution(app, user);
       await app.pickFile(/^Choose a file/, 'e2e/files/agreement.pdf');
     },
   },

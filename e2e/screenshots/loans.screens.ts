@@ -1,18 +1,18 @@
+import { Lender } from '../support/Lender';
 import { captureScenes } from '../support/scenes';
+import { openAndPress, type Step } from '../support/steps';
 
 const isLargestLoan = loan => loan.principal === '12345000.00';
 const hasCredit = loan => loan.credit !== '0.00';
 const isLongOverdue = loan => loan.daysLate > 30;
 
 /** Opens the first demo loan in `state` that `matches`, then presses `controls` in turn. */
-function openLoan(state: string, controls: (string | RegExp)[] = [], matches = _ => true) {
-  return async (app, user) => {
+function openLoan(state: string, controls: (string | RegExp)[] = [], matches?) {
+  const openScreen: Step = async (app, user) => {
     const { items } = await user.get(`/loans?state=${state}&limit=100`);
-    await app.navigate('Loan', { loanId: items.find(matches).id });
-    for (const control of controls) {
-      await app.press(control);
-    }
+    await app.navigate('Loan', { loanId: (matches ? items.find(matches) : items[0]).id });
   };
+  return openAndPress(openScreen, ...controls);
 }
 
 function openApplication(values: Record<string, string>) {
@@ -32,6 +32,18 @@ captureScenes('loans', [
     isStatic: true,
     open: openApplication({ Amount: '120000', Term: '6', Purpose: 'Delivery motorcycle' }),
   },
+  {
+    name: 'application-without-limit',
+    isStatic: true,
+    open: async app => {
+      const lender = await Lender.create();
+      const [client] = await Promise.all([lender.createClient(), lender.createProduct()]);
+      await lender.admin.put(`/clients/${client.id}/credit-limit`, { creditLimit: '0' });
+      await app.open(lender.admin);
+      await app.navigate('LoanApplication', { clientId: client.id });
+    },
+  },
+  { name: 'active', isStatic: true, open: openLoan('active') },
   { name: 'pending', isStatic: true, open: openLoan('pending', [], isLargestLoan) },
   { name: 'pending-as-officer', role: 'officer', isStatic: true, open: openLoan('pending') },
   { name: 'overdue', open: openLoan('overdue', [], isLongOverdue) },
@@ -39,6 +51,8 @@ captureScenes('loans', [
   { name: 'written-off', isStatic: true, open: openLoan('written_off') },
   { name: 'schedule', isStatic: true, open: openLoan('overdue', ['Schedule'], isLongOverdue) },
   { name: 'payments', isStatic: true, open: openLoan('overdue', ['Payments'], isLongOverdue) },
+  { name: 'follow-ups', isStatic: true, open: openLoan('overdue', ['Follow-ups'], isLongOverdue) },
+  { name: 'documents', isStatic: true, open: openLoan('overdue', ['Documents'], isLongOverdue) },
   { name: 'activity', open: openLoan('written_off', ['Activity']) },
   { name: 'installment', isStatic: true, open: openLoan('overdue', ['Schedule', /days? late/]) },
   { name: 'menu', isStatic: true, open: openLoan('overdue', ['More actions']) },

@@ -1,49 +1,42 @@
-import type { AppDriver } from '../support/AppDriver';
 import { captureScenes } from '../support/scenes';
-
-async function openAndPress(app: AppDriver, route: string, ...controls: (string | RegExp)[]) {
-  await app.navigate(route);
-  for (const control of controls) {
-    await app.press(control);
-  }
-}
+import { openAndPress, openRoute } from '../support/steps';
 
 captureScenes('messaging', [
   { name: 'send-log', open: app => app.navigate('Communication') },
   {
     name: 'failed-message-sheet',
     isStatic: true,
-    open: async app => {
-      await openAndPress(app, 'Communication', 'Failed');
+    open: async (app, user) => {
+      await openAndPress(openRoute('Communication'), 'Failed')(app, user);
       await app.page
         .getByRole('button', { name: /didn't reach/ })
         .first()
         .click();
     },
   },
-  { name: 'bulk-history', open: app => openAndPress(app, 'Communication', 'Bulk history') },
+  { name: 'bulk-history', open: openAndPress(openRoute('Communication'), 'Bulk history') },
   {
     name: 'bulk-progress',
-    open: app => openAndPress(app, 'Communication', 'Bulk history', /\d+ clients/),
+    open: openAndPress(openRoute('Communication'), 'Bulk history', /\d+ clients/),
   },
   {
     name: 'bulk-form',
     isStatic: true,
-    open: async app => {
-      await openAndPress(app, 'BulkSms', 'Missed payment');
+    open: async (app, user) => {
+      await openAndPress(openRoute('BulkSms'), 'Missed payment')(app, user);
       await app.expectText('Example');
     },
   },
   {
     name: 'bulk-review-sheet',
     isStatic: true,
-    open: app => openAndPress(app, 'BulkSms', 'Missed payment', 'Review'),
+    open: openAndPress(openRoute('BulkSms'), 'Missed payment', 'Review'),
   },
   {
     name: 'sms-sheet',
     isStatic: true,
-    open: async app => {
-      await openAndPress(app, 'Overdue', /^Send SMS to/, 'Missed payment');
+    open: async (app, user) => {
+      await openAndPress(openRoute('Overdue'), /^Send SMS to/, 'Missed payment')(app, user);
       await app.expectText('Preview');
     },
   },
@@ -51,11 +44,11 @@ captureScenes('messaging', [
   {
     name: 'template-form',
     isStatic: true,
-    open: app => openAndPress(app, 'SmsTemplates', /Missed payment/),
+    open: openAndPress(openRoute('SmsTemplates'), /Missed payment/),
   },
   {
     name: 'delete-template-sheet',
     isStatic: true,
-    open: app => openAndPress(app, 'SmsTemplates', /Call us/, 'Delete template'),
+    open: openAndPress(openRoute('SmsTemplates'), /Call us/, 'Delete template'),
   },
 ]);

@@ -1,4 +1,5 @@
 import { captureScenes } from '../support/scenes';
+import { openAndPress, type Step } from '../support/steps';
 
 async function openPayment(app, user, query: string) {
   const payment = await user.getFirst(`/payments?${query}`);
@@ -8,21 +9,8 @@ async function openPayment(app, user, query: string) {
 const openMatched = (app, user) => openPayment(app, user, 'matchState=matched&source=mpesa');
 const openUnmatched = (app, user) => openPayment(app, user, 'matchState=unmatched');
 
-async function pressAll(app, ...names) {
-  for (const name of names) {
-    await app.press(name);
-  }
-}
-
-function createSheetScene(name: string, openScreen, ...controlNames) {
-  return {
-    name,
-    isStatic: true,
-    open: async (app, user) => {
-      await openScreen(app, user);
-      await pressAll(app, ...controlNames);
-    },
-  };
+function createSheetScene(name: string, openScreen: Step, ...controlNames: (string | RegExp)[]) {
+  return { name, isStatic: true, open: openAndPress(openScreen, ...controlNames) };
 }
 
 const openInbox = app => app.navigate('Payments');
@@ -49,6 +37,7 @@ captureScenes('payments', [
   { name: 'payment-matched', open: openMatched },
   { name: 'payment-unmatched', open: openUnmatched },
   { name: 'payment-reversed', open: (app, user) => openPayment(app, user, 'matchState=reversed') },
+  createSheetScene('loan-picker', openInbox, 'Record payment'),
   createSheetScene('record', openInbox, 'Record payment', /LN\d+.*(Active|Overdue)/),
   createSheetScene(
     'record-result',
