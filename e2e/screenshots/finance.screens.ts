@@ -1,3 +1,5 @@
+import type { AppDriver } from '../support/AppDriver';
+import { Lender } from '../support/Lender';
 import { captureScenes } from '../support/scenes';
 
 /** Opens a route, then presses each control in turn. */
@@ -13,10 +15,26 @@ function openRoute(name: string, ...controls: (string | RegExp)[]) {
 const openExpense = (...controls) => openRoute('Expenses', 'Last month', /^Safaricom/, ...controls);
 const openInvestor = (...controls) => openRoute('Investors', /Grace Wanjiru/, ...controls);
 
+/** Signs in to a new institution, and opens an expense recorded there with a photo. */
+async function openExpenseWithReceipt(app: AppDriver) {
+  await app.open((await Lender.create()).admin);
+  await app.press('Record expense');
+  await app.fill({ Amount: '12345678.50', Payee: 'Lakeview Properties and Estate Management' });
+  await app.press(/^Category/);
+  await app.press('Rent');
+  await app.press('Bank');
+  await app.press('Add a photo');
+  await app.pickFile('Choose from photos', 'e2e/files/portrait.jpg');
+  await app.press('Save');
+  await app.expectText(/Expense of .* recorded/);
+  await openRoute('Expenses', /^Lakeview/)(app);
+}
+
 captureScenes('finance', [
   { name: 'finance', role: 'accountant', open: openRoute('Finance') },
   { name: 'expenses', open: openRoute('Expenses') },
   { name: 'expense', open: openExpense() },
+  { name: 'expense-with-receipt', isStatic: true, open: openExpenseWithReceipt },
   { name: 'expense-void', isStatic: true, open: openExpense('Void') },
   { name: 'expense-receipt', isStatic: true, open: openExpense('Add receipt') },
   { name: 'expense-form', isStatic: true, open: openRoute('ExpenseForm') },
@@ -29,7 +47,7 @@ captureScenes('finance', [
   { name: 'transfer', isStatic: true, open: openRoute('Cash', 'Transfers', /→/) },
   { name: 'transfer-form', isStatic: true, open: openRoute('TransferForm') },
   { name: 'accounts', open: openRoute('Accounts') },
-  { name: 'account-ledger', open: openRoute('Accounts', /^M-PESA\s*1030/) },
+  { name: 'account-ledger', open: openRoute('Accounts', /^1030\s*M-PESA/) },
   { name: 'journal', open: openRoute('Journal') },
   {
     name: 'journal-entry',

@@ -58,6 +58,14 @@ const scenes: Parameters<typeof captureScenes>[1] = [
     },
   },
   {
+    name: 'employee-documents',
+    isStatic: true,
+    open: async (app, user) => {
+      await openEmployee(app, user);
+      await app.press('Documents');
+    },
+  },
+  {
     name: 'employee-form',
     isStatic: true,
     open: (app, user) => openEmployee(app, user, 'EmployeeForm'),
@@ -116,6 +124,14 @@ const scenes: Parameters<typeof captureScenes>[1] = [
     open: async (app, user) => {
       await openRun(app, user, 'draft');
       await app.press('Approve');
+    },
+  },
+  {
+    name: 'delete-draft',
+    isStatic: true,
+    open: async (app, user) => {
+      await openRun(app, user, 'draft');
+      await app.press('Delete draft');
     },
   },
   { name: 'run-approved', isStatic: true, open: openApprovedRun },

@@ -14,7 +14,7 @@ async function openExportMenu(app: AppDriver) {
 }
 
 captureScenes('reports', [
-  { name: 'menu', role: 'accountant', isStatic: true, open: app => app.navigate('Reports') },
+  { name: 'menu', role: 'accountant', open: app => app.navigate('Reports') },
   { name: 'income-statement', open: openLastMonth('IncomeStatement') },
   { name: 'balance-sheet', open: app => app.navigate('BalanceSheet') },
   { name: 'trial-balance', open: app => app.navigate('TrialBalance') },
@@ -41,6 +41,15 @@ captureScenes('reports', [
     open: async (app, user) => {
       const loan = await user.getFirst('/reports/loans-at-risk?bucket=days_31_to_60');
       await app.navigate('LoanStatement', { loanId: loan.id });
+    },
+  },
+  {
+    name: 'pdf',
+    isStatic: true,
+    open: async app => {
+      await openLastMonth('IncomeStatement')(app);
+      await app.press('View PDF');
+      await app.findControl('Share').waitFor();
     },
   },
   { name: 'export-menu', isStatic: true, open: openExportMenu },

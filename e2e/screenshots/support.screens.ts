@@ -17,7 +17,20 @@ captureScenes('support', [
       await app.press('Reply');
     },
   },
+  {
+    name: 'close-ticket',
+    isStatic: true,
+    open: async (app, user) => {
+      await openTicket(app, user, 'open');
+      await app.press('Close ticket');
+    },
+  },
   { name: 'new-ticket', isStatic: true, open: app => app.navigate('TicketForm') },
   { name: 'guides', isStatic: true, open: app => app.navigate('Guides') },
   { name: 'guide', isStatic: true, open: app => app.navigate('Guide', { guideId: 'runPayroll' }) },
+  {
+    name: 'offline-guide',
+    isStatic: true,
+    open: app => app.navigate('Guide', { guideId: 'workOffline' }),
+  },
 ]);

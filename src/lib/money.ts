@@ -4,7 +4,7 @@ import { useSession } from '@/api/session';
 export function formatAmount(amount: string): string {
   const [whole = '0', fraction = ''] = amount.replace('-', '').split('.');
   const cents = fraction.padEnd(2, '0').slice(0, 2);
-  const sign = amount.startsWith('-') && !isZero(amount) ? '−' : '';
+  const sign = isNegative(amount) ? '−' : '';
   return `${sign}${groupThousands(whole)}${cents === '00' ? '' : `.${cents}`}`;
 }
 
@@ -27,6 +27,10 @@ export function groupThousands(digits: string): string {
 
 export function getCurrency(): string {
   return useSession.getState().user?.institution.currency ?? 'KES';
+}
+
+export function isNegative(amount: string): boolean {
+  return Number(amount) < 0;
 }
 
 export function isZero(amount: string): boolean {

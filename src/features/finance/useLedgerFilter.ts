@@ -15,3 +15,7 @@ export function useLedgerFilter(params: LedgerParams = {}) {
   const from = params.from ?? getMonthRange(toMonth(to)).from;
   return useState<LedgerFilter>({ from, to, branchId: params.branchId });
 }
+
+export function isValidRange({ from, to }: DateRange): boolean {
+  return from <= to;
+}

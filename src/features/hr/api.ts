@@ -1,10 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { api, pagination } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
-import { buildPath, downloadFile, type RemoteFile } from '@/api/transfers';
+import { buildPath, type RemoteFile } from '@/api/transfers';
 import type { QueryOf, Schemas } from '@/api/types';
-import { useDevice } from '@/device/DeviceContext';
-import { showErrorToast } from '@/ui';
 
 export function useHrOverview() {
   return api.useQuery('get', '/hr/overview');
@@ -94,19 +91,12 @@ export function usePayPayrollRun() {
   return api.useMutation('post', '/payroll-runs/{run_id}/pay');
 }
 
-export function useSharePaymentList() {
-  const device = useDevice();
-  return useMutation({
-    mutationFn: async (run: Schemas['PayrollRunSummary']) => {
-      const file = await downloadFile(device, {
-        path: buildPath('/payroll-runs/{run_id}/payment-list', { path: { run_id: run.id } }),
-        name: `payment-list-${run.month}.csv`,
-        mimeType: 'text/csv',
-      });
-      await device.shareFile(file);
-    },
-    onError: showErrorToast,
-  });
+export function getPaymentListFile(run: Schemas['PayrollRunSummary']): RemoteFile {
+  return {
+    path: buildPath('/payroll-runs/{run_id}/payment-list', { path: { run_id: run.id } }),
+    name: `payment-list-${run.month}.csv`,
+    mimeType: 'text/csv',
+  };
 }
 
 export function getPayslipFile(run: Schemas['PayrollRunSummary'], employeeId: string): RemoteFile {

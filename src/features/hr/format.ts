@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { Schemas } from '@/api/types';
 import { formatShortDate, formatWeekday } from '@/lib/dates';
-import { formatMoney, isZero } from '@/lib/money';
+import { formatMoney, isNegative, isZero } from '@/lib/money';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -29,9 +29,26 @@ export function formatNames(employees: Schemas['EmployeeReference'][]): string {
 
 /** `+KES 500` or `−KES 500` */
 export function formatChange(amount: string): string {
-  return amount.startsWith('-') ? formatDeduction(amount.slice(1)) : `+${formatMoney(amount)}`;
+  return isNegative(amount) ? formatDeduction(amount.slice(1)) : `+${formatMoney(amount)}`;
 }
 
 export function formatDeduction(amount: string): string {
   return `${isZero(amount) ? '' : '−'}${formatMoney(amount)}`;
+}
+
+/** Undefined for a run with no month before it. */
+export function describeNetChange(netChange: string | null): string | undefined {
+  if (netChange === null) {
+    return undefined;
+  }
+  return isZero(netChange)
+    ? t('hr.payroll.noChange')
+    : t('hr.payroll.change', { change: formatChange(netChange) });
+}
+
+export function listRunFigures(run: Schemas['PayrollRunSummary']) {
+  return [
+    { label: t('hr.pay.gross'), value: formatMoney(run.gross) },
+    { label: t('hr.pay.deductions'), value: formatMoney(run.deductions) },
+  ];
 }

@@ -1,8 +1,8 @@
 import { api, pagination } from '@/api/client';
 import type { QueryOf } from '@/api/types';
-import { isValidRange, type ReportFilter } from './useReportFilter';
+import { isValidRange, type LedgerFilter } from '@/features/finance/useLedgerFilter';
 
-export function useIncomeStatement(query: ReportFilter) {
+export function useIncomeStatement(query: LedgerFilter) {
   return api.useQuery(
     'get',
     '/reports/income-and-expenditure',
@@ -11,7 +11,7 @@ export function useIncomeStatement(query: ReportFilter) {
   );
 }
 
-export function useBalanceSheet(query: ReportFilter) {
+export function useBalanceSheet(query: LedgerFilter) {
   return api.useQuery(
     'get',
     '/reports/balance-sheet',
@@ -20,7 +20,7 @@ export function useBalanceSheet(query: ReportFilter) {
   );
 }
 
-export function useTrialBalance(query: ReportFilter) {
+export function useTrialBalance(query: LedgerFilter) {
   return api.useQuery(
     'get',
     '/reports/trial-balance',
@@ -29,7 +29,7 @@ export function useTrialBalance(query: ReportFilter) {
   );
 }
 
-export function useGeneralLedger(query: ReportFilter & { accountId?: string }) {
+export function useGeneralLedger(query: LedgerFilter & { accountId?: string }) {
   return api.useQuery(
     'get',
     '/reports/general-ledger',
@@ -38,7 +38,7 @@ export function useGeneralLedger(query: ReportFilter & { accountId?: string }) {
   );
 }
 
-export function usePortfolioAtRisk(query: ReportFilter) {
+export function usePortfolioAtRisk(query: LedgerFilter) {
   return api.useQuery(
     'get',
     '/reports/portfolio-at-risk',
@@ -47,7 +47,7 @@ export function usePortfolioAtRisk(query: ReportFilter) {
   );
 }
 
-export function useCollectionsReport(query: ReportFilter) {
+export function useCollectionsReport(query: LedgerFilter) {
   return api.useQuery(
     'get',
     '/reports/collections',
@@ -56,7 +56,7 @@ export function useCollectionsReport(query: ReportFilter) {
   );
 }
 
-export function useDisbursementsReport(query: ReportFilter) {
+export function useDisbursementsReport(query: LedgerFilter) {
   return api.useQuery(
     'get',
     '/reports/disbursements',

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { buildPath, type RemoteFile } from '@/api/transfers';
 import type { Schemas } from '@/api/types';
+import type { LedgerFilter } from '@/features/finance/useLedgerFilter';
 import { useEmailLoanStatement, useEmailReport } from './api';
-import type { ReportFilter } from './useReportFilter';
 
 export type ExportFormat = Schemas['ExportFormat'];
 
@@ -13,7 +13,7 @@ export interface ExportSource {
   sendEmail: (values: { recipient: string; format: ExportFormat }) => Promise<unknown>;
 }
 
-export type ExportQuery = ReportFilter & { accountId?: string; bucket?: Schemas['RiskBucket'] };
+export type ExportQuery = LedgerFilter & { accountId?: string; bucket?: Schemas['RiskBucket'] };
 
 const mimeTypes = { csv: 'text/csv', pdf: 'application/pdf' };
 

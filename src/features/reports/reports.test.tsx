@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildRecord } from '../../../test/records';
-import { getCurrentRoute, renderScreen } from '../../../test/render';
-import { createErrorResponse, server } from '../../../test/server';
+import { buildRecord } from '@test/records';
+import { getCurrentRoute, renderScreen } from '@test/render';
+import { createErrorResponse, server } from '@test/server';
 
 const FILTER = { from: '2026-02-01', to: '2026-02-28', branchId: 'branch-1' };
 const RENT = buildRecord('ReportAccount', { name: 'Rent' });

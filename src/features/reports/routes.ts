@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import type { LedgerFilter, LedgerParams } from '@/features/finance/useLedgerFilter';
 import type { ScreenMap } from '@/navigation/types';
 import { BalanceSheetScreen } from './screens/BalanceSheetScreen';
 import { CollectionsReportScreen } from './screens/CollectionsReportScreen';
@@ -11,9 +12,8 @@ import { LoanStatementScreen } from './screens/LoanStatementScreen';
 import { PortfolioAtRiskScreen } from './screens/PortfolioAtRiskScreen';
 import { ReportsScreen } from './screens/ReportsScreen';
 import { TrialBalanceScreen } from './screens/TrialBalanceScreen';
-import type { ReportFilter } from './useReportFilter';
 
-type InitialFilter = Partial<ReportFilter> | undefined;
+type InitialFilter = LedgerParams | undefined;
 
 export type ReportsRoutes = {
   Reports: undefined;
@@ -22,10 +22,10 @@ export type ReportsRoutes = {
   TrialBalance: InitialFilter;
   GeneralLedger: InitialFilter;
   PortfolioAtRisk: InitialFilter;
-  LoansAtRisk: ReportFilter & { bucket?: Schemas['RiskBucket'] };
+  LoansAtRisk: LedgerFilter & { bucket?: Schemas['RiskBucket'] };
   CollectionsReport: InitialFilter;
   DisbursementsReport: InitialFilter;
-  DisbursedLoans: ReportFilter;
+  DisbursedLoans: LedgerFilter;
   LoanStatement: { loanId: string };
 };
 

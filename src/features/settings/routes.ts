@@ -1,3 +1,4 @@
+import type { Schemas } from '@/api/types';
 import type { ScreenMap } from '@/navigation/types';
 import { BranchesScreen } from './screens/BranchesScreen';
 import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
@@ -18,7 +19,7 @@ export type SettingsRoutes = {
   Branches: undefined;
   Users: undefined;
   User: { userId: string };
-  UserForm: { userId?: string } | undefined;
+  UserForm: { userId?: string; role?: Schemas['Role'] } | undefined;
 };
 
 export const settingsScreens: ScreenMap<SettingsRoutes> = {

@@ -30,6 +30,12 @@ test("lists only the guides that the user's permissions allow", () => {
   expect(screen.queryByText('Add a client')).toBeNull();
 });
 
+test('the offline guide needs no permission', () => {
+  renderScreen('Guides', undefined, { currentUser: { permissions: [] } });
+
+  expect(screen.getByText('Work without a connection')).toBeOnTheScreen();
+});
+
 test('a step shows the label of the described screen', () => {
   renderScreen('Guide', { guideId: 'markAttendance' });
 

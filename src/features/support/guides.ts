@@ -5,13 +5,13 @@
 import type { Permission } from '@/api/types';
 import type { IconName } from '@/ui';
 
-export const guideTopics = ['setup', 'lending', 'payments', 'books', 'people'] as const;
+export const guideTopics = ['setup', 'lending', 'payments', 'books', 'people', 'phone'] as const;
 
 interface Guide {
   topic: (typeof guideTopics)[number];
   icon: IconName;
-  /** Only users with this permission see the guide. */
-  permission: Permission;
+  /** Only users with this permission see the guide. Null admits every role. */
+  permission: Permission | null;
   /** The screen that the guide's button opens. */
   route: string;
 }
@@ -131,12 +131,14 @@ export const guides = {
     permission: 'manage_hr',
     route: 'Payroll',
   },
+  workOffline: { topic: 'phone', icon: 'wifi-off', permission: null, route: 'Sync' },
 } as const satisfies Record<string, Guide>;
 
 export type GuideId = keyof typeof guides;
 
 export function listGuideIds(topic: Guide['topic'], permissions: Permission[]): GuideId[] {
-  return (Object.keys(guides) as GuideId[]).filter(
-    id => guides[id].topic === topic && permissions.includes(guides[id].permission),
-  );
+  return (Object.keys(guides) as GuideId[]).filter(id => {
+    const guide: Guide = guides[id];
+    return guide.topic === topic && (!guide.permission || permissions.includes(guide.permission));
+  });
 }

@@ -1,19 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { formatRelativeDate, toLocalDate } from '@/lib/dates';
+import { useShareFile } from '@/features/files/useShareFile';
+import { toLocalDate } from '@/lib/dates';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import {
-  Button,
-  EmptyState,
-  FloatingActions,
-  PagedList,
-  Screen,
-  SectionHeader,
-  showErrorToast,
-} from '@/ui';
-import { useAuditEntries, useShareAuditLog } from '../api';
+import { Button, DayHeader, EmptyState, FloatingActions, PagedList, Screen } from '@/ui';
+import { getAuditLogFile, useAuditEntries } from '../api';
 import { AuditEntryCard } from '../components/AuditEntryCard';
 import { AuditEntrySheet } from '../components/AuditEntrySheet';
 import { AuditFilterBar } from '../components/AuditFilterBar';
@@ -26,7 +19,7 @@ export function AuditLogScreen({ route }: RouteProps<'AuditLog'>) {
   const [filter, setFilter] = useState(route.params ?? {});
   const [openEntry, setOpenEntry] = useState<AuditEntry | null>(null);
   const query = useAuditEntries(filter);
-  const shareLog = useShareAuditLog();
+  const { shareFile, isDownloading } = useShareFile();
   const newestEntry = query.data?.pages[0]?.items[0];
 
   function showHistory({ entityId }: AuditEntry) {
@@ -35,11 +28,12 @@ export function AuditLogScreen({ route }: RouteProps<'AuditLog'>) {
   }
 
   function renderEntry(entry: AuditEntry, previousEntry?: AuditEntry) {
-    const day = toLocalDate(entry.at);
-    const startsDay = !previousEntry || toLocalDate(previousEntry.at) !== day;
     return (
       <>
-        {startsDay && <SectionHeader title={formatRelativeDate(day)} />}
+        <DayHeader
+          date={toLocalDate(entry.at)}
+          previousDate={previousEntry && toLocalDate(previousEntry.at)}
+        />
         <AuditEntryCard entry={entry} onPress={() => setOpenEntry(entry)} />
       </>
     );
@@ -72,8 +66,8 @@ export function AuditLogScreen({ route }: RouteProps<'AuditLog'>) {
           <Button
             icon="tray-arrow-down"
             label={t('audit.export')}
-            isLoading={shareLog.isPending}
-            onPress={() => shareLog.mutate(filter, { onError: showErrorToast })}
+            isLoading={isDownloading}
+            onPress={() => shareFile(getAuditLogFile(filter))}
           />
         </FloatingActions>
       )}

@@ -8,6 +8,7 @@ import { spacing } from '@/theme';
 import {
   Column,
   EmptyState,
+  HeadlineCard,
   Logo,
   MenuRow,
   PickerChip,
@@ -41,14 +42,16 @@ export function SignInScreen() {
             onChange={value => updatePreferences({ language: value })}
           />
         </Row>
-        <Column gap="xs" style={styles.greeting}>
-          <Text role="heading" variant="display">
-            {t('auth.signIn.title')}
-          </Text>
-          <Text color="muted">{t('auth.signIn.message')}</Text>
-        </Column>
+        <HeadlineCard>
+          <Column gap="xs" style={styles.greeting}>
+            <Text role="heading" variant="display" color="onPrimary">
+              {t('auth.signIn.title')}
+            </Text>
+            <Text color="onPrimary">{t('auth.signIn.message')}</Text>
+          </Column>
+        </HeadlineCard>
         {serverUrl ? (
-          <Column gap="xxl">
+          <Column gap="xl" style={styles.form}>
             <SignInForm />
             <RowGroup>
               <MenuRow
@@ -81,6 +84,7 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  brand: { paddingTop: spacing.xl },
-  greeting: { paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+  brand: { paddingTop: spacing.lg },
+  greeting: { paddingTop: spacing.xxl },
+  form: { paddingTop: spacing.sm },
 });

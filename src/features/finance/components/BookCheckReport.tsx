@@ -56,14 +56,14 @@ export function BookCheckReport({ report }: { report: Schemas['BookCheckReport']
 
 function DifferenceRow({ difference }: { difference: Schemas['BookDifference'] }) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const { recordType, recordId, label, expected, actual } = difference;
   const openersByType = {
-    journal_entry: (entryId: string) => navigate('JournalEntry', { entryId }),
-    loan: (loanId: string) => navigate('Loan', { loanId }),
-    payment: (paymentId: string) => navigate('Payment', { paymentId }),
-    investor: (investorId: string) => navigate('Investor', { investorId }),
-    account: (accountId: string) => navigate('AccountLedger', { accountId }),
+    journal_entry: (entryId: string) => navigation.navigate('JournalEntry', { entryId }),
+    loan: (loanId: string) => navigation.navigate('Loan', { loanId }),
+    payment: (paymentId: string) => navigation.navigate('Payment', { paymentId }),
+    investor: (investorId: string) => navigation.navigate('Investor', { investorId }),
+    account: (accountId: string) => navigation.navigate('AccountLedger', { accountId }),
   };
   return (
     <MenuRow

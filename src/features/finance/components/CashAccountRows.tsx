@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
+import { isNegative } from '@/lib/money';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { MenuRow, Money, RowGroup } from '@/ui';
 import { cashAccountIcons } from '../icons';
@@ -11,7 +12,7 @@ interface CashAccountRowsProps {
 
 export function CashAccountRows({ accounts, branchId }: CashAccountRowsProps) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   return (
     <RowGroup>
       {accounts.map(({ account, accountId, balance }) => (
@@ -19,8 +20,8 @@ export function CashAccountRows({ accounts, branchId }: CashAccountRowsProps) {
           key={account}
           icon={cashAccountIcons[account]}
           label={t(`cashAccounts.${account}`)}
-          accessory={<Money amount={balance} color={balance.startsWith('-') ? 'danger' : 'text'} />}
-          onPress={() => navigate('AccountLedger', { accountId, branchId })}
+          accessory={<Money amount={balance} color={isNegative(balance) ? 'danger' : 'text'} />}
+          onPress={() => navigation.navigate('AccountLedger', { accountId, branchId })}
         />
       ))}
     </RowGroup>

@@ -15,15 +15,15 @@ interface CategorySheetProps {
 
 export function CategorySheet({ category, onClose }: CategorySheetProps) {
   const { t } = useTranslation();
-  const creation = useCreateExpenseCategory();
-  const update = useUpdateExpenseCategory();
+  const createCategory = useCreateExpenseCategory();
+  const updateCategory = useUpdateExpenseCategory();
   const form = useZodForm(schema, { name: category?.name ?? '', active: category?.active ?? true });
 
   async function saveCategory(body: z.output<typeof schema>) {
     if (category) {
-      await update.mutateAsync({ params: { path: { category_id: category.id } }, body });
+      await updateCategory.mutateAsync({ params: { path: { category_id: category.id } }, body });
     } else {
-      await creation.mutateAsync({ body: { name: body.name } });
+      await createCategory.mutateAsync({ body: { name: body.name } });
     }
     showToast(t('common.saved'));
     onClose();

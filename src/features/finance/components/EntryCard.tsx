@@ -13,7 +13,7 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, amount, side }: EntryCardProps) {
   const { t } = useTranslation();
-  const { push } = useAppNavigation();
+  const navigation = useAppNavigation();
   const kindName = t(`finance.entryKinds.${entry.kind}`);
   return (
     <RecordCard
@@ -35,7 +35,7 @@ export function EntryCard({ entry, amount, side }: EntryCardProps) {
           </Text>
         )
       }
-      onPress={() => push('JournalEntry', { entryId: entry.id })}
+      onPress={() => navigation.push('JournalEntry', { entryId: entry.id })}
     />
   );
 }

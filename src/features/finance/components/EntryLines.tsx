@@ -9,7 +9,7 @@ const sides = ['debit', 'credit'] as const;
 /** An entry's debits, then its credits. Each opens its account in the entry's month. */
 export function EntryLines({ entry }: { entry: Schemas['JournalEntryDetail'] }) {
   const { t } = useTranslation();
-  const { push } = useAppNavigation();
+  const navigation = useAppNavigation();
   const filter = { to: entry.date, branchId: entry.branchId };
   return sides.map(side => (
     <Section key={side} title={t(`finance.sides.${side}`)}>
@@ -21,7 +21,7 @@ export function EntryLines({ entry }: { entry: Schemas['JournalEntryDetail'] }) 
               key={id}
               label={getAccountName(account)}
               accessory={<Money amount={amount} />}
-              onPress={() => push('AccountLedger', { accountId: account.id, ...filter })}
+              onPress={() => navigation.push('AccountLedger', { accountId: account.id, ...filter })}
             />
           ))}
       </RowGroup>

@@ -7,7 +7,7 @@ import { MenuRow, RowGroup, type MenuRowProps } from '@/ui';
 /** The loan, payment or expense behind an entry. */
 export function EntrySourceLinks({ entry }: { entry: Schemas['JournalEntryDetail'] }) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const canManageFinance = usePermission('manage_finance');
   const { kind, sourceId, loanId } = entry;
   const links: MenuRowProps[] = [];
@@ -15,21 +15,21 @@ export function EntrySourceLinks({ entry }: { entry: Schemas['JournalEntryDetail
     links.push({
       icon: 'hand-coin-outline',
       label: t('finance.journal.openPayment'),
-      onPress: () => navigate('Payment', { paymentId: sourceId }),
+      onPress: () => navigation.navigate('Payment', { paymentId: sourceId }),
     });
   }
   if (loanId) {
     links.push({
       icon: 'wallet-outline',
       label: t('finance.journal.openLoan'),
-      onPress: () => navigate('Loan', { loanId }),
+      onPress: () => navigation.navigate('Loan', { loanId }),
     });
   }
   if (kind === 'expense' && canManageFinance) {
     links.push({
       icon: 'receipt-text-outline',
       label: t('finance.journal.openExpense'),
-      onPress: () => navigate('Expense', { expenseId: sourceId }),
+      onPress: () => navigation.navigate('Expense', { expenseId: sourceId }),
     });
   }
   return (

@@ -6,7 +6,7 @@ import { cashAccountIcons } from '../icons';
 
 export function ExpenseCard({ expense }: { expense: Schemas['ExpenseSummary'] }) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const receiptIcon = expense.receiptPath && <Icon name="paperclip" size={16} color="muted" />;
   return (
     <RecordCard
@@ -21,7 +21,7 @@ export function ExpenseCard({ expense }: { expense: Schemas['ExpenseSummary'] })
       amount={expense.amount}
       amountColor={expense.voidedAt ? 'muted' : 'text'}
       badge={expense.voidedAt ? <StateBadge state="voided" /> : receiptIcon}
-      onPress={() => navigate('Expense', { expenseId: expense.id })}
+      onPress={() => navigation.navigate('Expense', { expenseId: expense.id })}
     />
   );
 }

@@ -13,10 +13,10 @@ export function CloseMonthSheet({ period, onClose }: MonthSheetProps) {
   const { t } = useTranslation();
   const { month, firstDay, lastDay } = period;
   const query = useOperatingResult({ from: firstDay, to: lastDay });
-  const mutation = useCloseMonth();
+  const closeMonth = useCloseMonth();
 
-  async function closeMonth() {
-    await mutation.mutateAsync({ params: { path: { month } } });
+  async function confirmClose() {
+    await closeMonth.mutateAsync({ params: { path: { month } } });
     showToast(t('finance.months.closed', { month }));
   }
 
@@ -25,7 +25,7 @@ export function CloseMonthSheet({ period, onClose }: MonthSheetProps) {
       title={t('finance.months.closeTitle', { month })}
       message={t('finance.months.closeMessage', { day: lastDay })}
       confirmLabel={t('finance.months.close')}
-      onConfirm={closeMonth}
+      onConfirm={confirmClose}
       onClose={onClose}
     >
       <QueryView query={query} skeletonRowCount={2}>
@@ -37,10 +37,10 @@ export function CloseMonthSheet({ period, onClose }: MonthSheetProps) {
 
 export function ReopenMonthSheet({ period: { month }, onClose }: MonthSheetProps) {
   const { t } = useTranslation();
-  const mutation = useReopenMonth();
+  const reopenMonth = useReopenMonth();
 
-  async function reopenMonth(reason: string) {
-    await mutation.mutateAsync({ params: { path: { month } }, body: { reason } });
+  async function confirmReopen(reason: string) {
+    await reopenMonth.mutateAsync({ params: { path: { month } }, body: { reason } });
     showToast(t('finance.months.reopened', { month }));
   }
 
@@ -49,7 +49,7 @@ export function ReopenMonthSheet({ period: { month }, onClose }: MonthSheetProps
       title={t('finance.months.reopenTitle', { month })}
       message={t('finance.months.reopenMessage')}
       confirmLabel={t('finance.months.reopenConfirm')}
-      onConfirm={reopenMonth}
+      onConfirm={confirmReopen}
       onClose={onClose}
     />
   );

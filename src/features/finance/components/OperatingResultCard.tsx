@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { computeRatio, formatMoney } from '@/lib/money';
+import { computeRatio, formatMoney, isNegative } from '@/lib/money';
 import { Card, Column, Divider, KeyValue, ProgressBar } from '@/ui';
 
 interface OperatingResultCardProps {
@@ -12,7 +12,7 @@ interface OperatingResultCardProps {
 export function OperatingResultCard({ result, onPress }: OperatingResultCardProps) {
   const { t } = useTranslation();
   const { income, expenses, surplus } = result;
-  const isDeficit = surplus.startsWith('-');
+  const isDeficit = isNegative(surplus);
   const bars = [
     { label: t('finance.income.title'), amount: income, color: 'primary' },
     { label: t('finance.expenses.title'), amount: expenses, color: 'warning' },

@@ -12,13 +12,13 @@ const schema = z.object({
 
 export function ReceiptSheet({ expenseId, onClose }: { expenseId: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const mutation = useAttachReceipt();
+  const attachReceipt = useAttachReceipt();
   const uploadAttachment = useUploadAttachment();
   const form = useZodForm(schema, { receiptPath: null });
 
-  async function attachReceipt(values: z.output<typeof schema>) {
+  async function saveReceipt(values: z.output<typeof schema>) {
     const receiptPath = await uploadAttachment(values.receiptPath);
-    await mutation.mutateAsync({
+    await attachReceipt.mutateAsync({
       params: { path: { expense_id: expenseId } },
       body: { receiptPath },
     });
@@ -30,7 +30,7 @@ export function ReceiptSheet({ expenseId, onClose }: { expenseId: string; onClos
     <FormSheet
       title={t('finance.expenses.addReceipt')}
       form={form}
-      onSubmit={attachReceipt}
+      onSubmit={saveReceipt}
       onClose={onClose}
     >
       <AttachmentField

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { EmptyState, IconTile, KeyValue, PagedList, RecordCard, StateBadge } from '@/ui';
+import { DayHeader, EmptyState, IconTile, KeyValue, PagedList, RecordCard, StateBadge } from '@/ui';
 import { useTransfers } from '../api';
-import { DayHeader } from './DayHeader';
 import { PostedRecordSheet } from './PostedRecordSheet';
 
 type Transfer = Schemas['TransferSummary'];

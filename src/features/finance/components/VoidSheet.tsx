@@ -12,10 +12,10 @@ interface VoidSheetProps {
 
 export function VoidSheet({ kind, recordId, amount, description, onClose }: VoidSheetProps) {
   const { t } = useTranslation();
-  const mutation = useVoidRecord(kind, recordId);
+  const voidRecord = useVoidRecord(kind, recordId);
 
-  async function voidRecord(reason: string) {
-    await mutation.mutateAsync(reason);
+  async function confirmVoid(reason: string) {
+    await voidRecord.mutateAsync(reason);
     showToast(t('finance.void.done'));
   }
 
@@ -26,7 +26,7 @@ export function VoidSheet({ kind, recordId, amount, description, onClose }: Void
       subtitle={description}
       message={t('finance.void.message')}
       confirmLabel={t('finance.void.confirm', { amount })}
-      onConfirm={voidRecord}
+      onConfirm={confirmVoid}
       onClose={onClose}
     />
   );

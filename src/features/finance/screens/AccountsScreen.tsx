@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { MenuRow, QueryView, RowGroup, Screen, ScrollBody, Section } from '@/ui';
+import { MenuRow, QueryView, RowGroup, Screen, ScrollBody, Section, Text } from '@/ui';
 import { getAccountName } from '../accountNames';
 import { useAccounts } from '../api';
 
@@ -8,7 +9,7 @@ const accountTypes = ['asset', 'liability', 'equity', 'income', 'expense'] as co
 
 export function AccountsScreen() {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   return (
     <Screen title={t('finance.accounts.title')}>
       <ScrollBody>
@@ -23,8 +24,14 @@ export function AccountsScreen() {
                       <MenuRow
                         key={account.id}
                         label={getAccountName(account)}
-                        value={String(account.code)}
-                        onPress={() => navigate('AccountLedger', { accountId: account.id })}
+                        leading={
+                          <Text isTabular variant="secondary" color="muted" style={styles.code}>
+                            {account.code}
+                          </Text>
+                        }
+                        onPress={() =>
+                          navigation.navigate('AccountLedger', { accountId: account.id })
+                        }
                       />
                     ))}
                 </RowGroup>
@@ -36,3 +43,5 @@ export function AccountsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ code: { flexShrink: 0 } });

@@ -20,7 +20,7 @@ const tabs = ['balances', 'transfers'] as const;
 
 export function CashScreen() {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const [tab, setTab] = useState<(typeof tabs)[number]>('balances');
   const options = tabs.map(value => ({ value, label: t(`finance.cash.${value}`) }));
   return (
@@ -33,7 +33,7 @@ export function CashScreen() {
         <Button
           icon="swap-horizontal"
           label={t('finance.transfers.record')}
-          onPress={() => navigate('TransferForm')}
+          onPress={() => navigation.navigate('TransferForm')}
         />
       </FloatingActions>
     </Screen>

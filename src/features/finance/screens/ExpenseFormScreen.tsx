@@ -31,7 +31,7 @@ const schema = postedRecordSchema.extend({
 export function ExpenseFormScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const mutation = useRecordExpense();
+  const recordExpense = useRecordExpense();
   const uploadAttachment = useUploadAttachment();
   const { data: categories = [] } = useExpenseCategories();
   const form = useZodForm(schema, {
@@ -47,15 +47,15 @@ export function ExpenseFormScreen() {
     .filter(category => category.active)
     .map(category => ({ value: category.id, label: category.name }));
 
-  async function recordExpense(values: z.output<typeof schema>) {
+  async function saveExpense(values: z.output<typeof schema>) {
     const receiptPath = await uploadAttachment(values.receiptPath);
-    const { amount } = await mutation.mutateAsync({ body: { ...values, receiptPath } });
+    const { amount } = await recordExpense.mutateAsync({ body: { ...values, receiptPath } });
     showToast(t('finance.expenses.recorded', { amount }));
     navigation.goBack();
   }
 
   return (
-    <FormScreen title={t('finance.expenses.record')} form={form} onSubmit={recordExpense}>
+    <FormScreen title={t('finance.expenses.record')} form={form} onSubmit={saveExpense}>
       <AmountField control={control} name="amount" label={t('common.amount')} />
       <ChoiceField
         control={control}

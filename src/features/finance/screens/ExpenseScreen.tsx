@@ -8,6 +8,7 @@ import {
   Button,
   Card,
   FloatingActions,
+  getVisibleData,
   KeyValue,
   QueryView,
   RowGroup,
@@ -27,12 +28,13 @@ interface ExpenseProps {
 export function ExpenseScreen({ route }: RouteProps<'Expense'>) {
   const { t } = useTranslation();
   const query = useExpense(route.params.expenseId);
+  const expense = getVisibleData(query);
   return (
     <Screen title={t('finance.expenses.expense')}>
       <ScrollBody>
-        <QueryView query={query}>{expense => <ExpenseDetails expense={expense} />}</QueryView>
+        <QueryView query={query}>{data => <ExpenseDetails expense={data} />}</QueryView>
       </ScrollBody>
-      {query.data && !query.data.voidedAt && <ExpenseActions expense={query.data} />}
+      {expense && !expense.voidedAt && <ExpenseActions expense={expense} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   Button,
   Column,
+  DayHeader,
   EmptyState,
   FloatingActions,
   NoMatchesState,
@@ -15,7 +16,6 @@ import {
   SearchBox,
 } from '@/ui';
 import { useExpenseCategories, useExpenses, useExpenseTotal } from '../api';
-import { DayHeader } from '../components/DayHeader';
 import { ExpenseCard } from '../components/ExpenseCard';
 import { LedgerFilterBar } from '../components/LedgerFilterBar';
 import { TotalCard } from '../components/TotalCard';
@@ -23,7 +23,7 @@ import { useLedgerFilter } from '../useLedgerFilter';
 
 export function ExpensesScreen({ route }: RouteProps<'Expenses'>) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const [ledgerFilter, setLedgerFilter] = useLedgerFilter(route.params);
   const [categoryId, setCategoryId] = useState<string>();
   const { box, search } = useSearchText();
@@ -76,7 +76,7 @@ export function ExpensesScreen({ route }: RouteProps<'Expenses'>) {
         <Button
           icon="plus"
           label={t('finance.expenses.record')}
-          onPress={() => navigate('ExpenseForm')}
+          onPress={() => navigation.navigate('ExpenseForm')}
         />
       </FloatingActions>
     </Screen>

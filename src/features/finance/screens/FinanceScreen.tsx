@@ -1,6 +1,8 @@
+import { t as translate } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '@/api/currentUser';
+import type { Schemas } from '@/api/types';
 import { BranchFilter } from '@/features/branches/components/BranchFilter';
 import { formatAmount } from '@/lib/money';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -9,6 +11,7 @@ import {
   ChipBar,
   FloatingActions,
   getPresetRange,
+  Headline,
   MenuRow,
   QueryView,
   RowGroup,
@@ -17,7 +20,6 @@ import {
   Section,
 } from '@/ui';
 import { useAccountingMonths, useCashPosition, useExpenseTotal, useIncomeTotal } from '../api';
-import { Headline } from '../components/Headline';
 
 interface BranchProps {
   branchId: string | undefined;
@@ -25,7 +27,7 @@ interface BranchProps {
 
 export function FinanceScreen() {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const [branchId, setBranchId] = useState<string>();
   return (
     <Screen
@@ -45,7 +47,7 @@ export function FinanceScreen() {
         <Button
           icon="plus"
           label={t('finance.expenses.record')}
-          onPress={() => navigate('ExpenseForm')}
+          onPress={() => navigation.navigate('ExpenseForm')}
         />
       </FloatingActions>
     </Screen>
@@ -54,18 +56,18 @@ export function FinanceScreen() {
 
 function CashHeadline({ branchId }: BranchProps) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   return (
     <QueryView query={useCashPosition(branchId)} skeletonRowCount={2}>
       {({ total, accounts }) => (
         <Headline
           label={t('finance.cash.total')}
           amount={total}
-          onPress={() => navigate('Cash')}
+          onPress={() => navigation.navigate('Cash')}
           figures={accounts.map(({ account, accountId, balance }) => ({
             label: t(`cashAccounts.${account}`),
             value: formatAmount(balance),
-            onPress: () => navigate('AccountLedger', { accountId, branchId }),
+            onPress: () => navigation.navigate('AccountLedger', { accountId, branchId }),
           }))}
         />
       )}
@@ -75,7 +77,7 @@ function CashHeadline({ branchId }: BranchProps) {
 
 function MoneySection({ branchId }: BranchProps) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const filter = { ...getPresetRange('thisMonth'), branchId };
   const { data: expenses } = useExpenseTotal(filter);
   const { data: income } = useIncomeTotal(filter);
@@ -87,27 +89,27 @@ function MoneySection({ branchId }: BranchProps) {
           tone="warning"
           label={t('finance.expenses.title')}
           description={expenses && t('finance.thisMonth', { amount: expenses.amount })}
-          onPress={() => navigate('Expenses', filter)}
+          onPress={() => navigation.navigate('Expenses', filter)}
         />
         <MenuRow
           icon="cash-plus"
           tone="success"
           label={t('finance.income.title')}
           description={income && t('finance.thisMonth', { amount: income.amount })}
-          onPress={() => navigate('Income', filter)}
+          onPress={() => navigation.navigate('Income', filter)}
         />
         <MenuRow
           icon="swap-horizontal"
           tone="info"
           label={t('finance.cash.title')}
           description={t('finance.cash.hint')}
-          onPress={() => navigate('Cash')}
+          onPress={() => navigation.navigate('Cash')}
         />
         <MenuRow
           icon="handshake-outline"
           label={t('investors.title')}
           description={t('investors.hint')}
-          onPress={() => navigate('Investors')}
+          onPress={() => navigation.navigate('Investors')}
         />
       </RowGroup>
     </Section>
@@ -116,41 +118,55 @@ function MoneySection({ branchId }: BranchProps) {
 
 function BooksSection({ branchId }: BranchProps) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const isAdministrator = usePermission('administer');
-  const day = useAccountingMonths().data?.closedThrough;
+  const { data: periods } = useAccountingMonths();
   return (
     <Section title={t('finance.booksSection')}>
       <RowGroup>
         <MenuRow
           icon="book-open-outline"
           label={t('finance.journal.title')}
-          onPress={() => navigate('Journal', { branchId })}
+          description={t('finance.journal.purpose')}
+          onPress={() => navigation.navigate('Journal', { branchId })}
         />
         <MenuRow
           icon="format-list-numbered"
           label={t('finance.accounts.title')}
-          onPress={() => navigate('Accounts')}
+          description={t('finance.accounts.purpose')}
+          onPress={() => navigation.navigate('Accounts')}
         />
         <MenuRow
           icon="calendar-lock-outline"
           label={t('finance.months.title')}
-          description={day ? t('finance.months.closedThrough', { day }) : undefined}
-          onPress={() => navigate('Months')}
+          description={periods && describeMonthEnd(periods)}
+          onPress={() => navigation.navigate('Months')}
         />
         <MenuRow
           icon="shield-check-outline"
           label={t('finance.check.title')}
-          onPress={() => navigate('BookCheck')}
+          description={t('finance.check.purpose')}
+          onPress={() => navigation.navigate('BookCheck')}
         />
         {isAdministrator && (
           <MenuRow
             icon="tag-multiple-outline"
             label={t('finance.categories.title')}
-            onPress={() => navigate('ExpenseCategories')}
+            description={t('finance.categories.purpose')}
+            onPress={() => navigation.navigate('ExpenseCategories')}
           />
         )}
       </RowGroup>
     </Section>
   );
+}
+
+function describeMonthEnd({ months, closedThrough }: Schemas['AccountingMonths']): string {
+  const openMonth = months.find(item => item.state === 'open');
+  if (openMonth) {
+    return translate('finance.months.stillOpen', { month: openMonth.month });
+  }
+  return closedThrough
+    ? translate('finance.months.closedThrough', { day: closedThrough })
+    : translate('finance.months.purpose');
 }

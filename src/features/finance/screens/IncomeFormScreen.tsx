@@ -25,7 +25,7 @@ const schema = postedRecordSchema.extend({
 export function IncomeFormScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const mutation = useRecordOtherIncome();
+  const recordIncome = useRecordOtherIncome();
   const form = useZodForm(schema, {
     ...usePostedRecordDefaults(),
     description: '',
@@ -33,14 +33,14 @@ export function IncomeFormScreen() {
   });
   const { control } = form;
 
-  async function recordIncome(body: z.output<typeof schema>) {
-    const { amount } = await mutation.mutateAsync({ body });
+  async function saveIncome(body: z.output<typeof schema>) {
+    const { amount } = await recordIncome.mutateAsync({ body });
     showToast(t('finance.income.recorded', { amount }));
     navigation.goBack();
   }
 
   return (
-    <FormScreen title={t('finance.income.record')} form={form} onSubmit={recordIncome}>
+    <FormScreen title={t('finance.income.record')} form={form} onSubmit={saveIncome}>
       <Notice tone="muted" message={t('finance.income.hint')} />
       <AmountField control={control} name="amount" label={t('common.amount')} />
       <TextField control={control} name="description" label={t('finance.description')} />

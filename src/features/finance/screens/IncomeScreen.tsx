@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
+import { isNegative } from '@/lib/money';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   Badge,
   Button,
   Column,
+  DayHeader,
   EmptyState,
   FloatingActions,
   IconTile,
@@ -16,7 +18,6 @@ import {
   Screen,
 } from '@/ui';
 import { useIncomeEntries, useIncomeTotal } from '../api';
-import { DayHeader } from '../components/DayHeader';
 import { LedgerFilterBar } from '../components/LedgerFilterBar';
 import { TotalCard } from '../components/TotalCard';
 import { useLedgerFilter } from '../useLedgerFilter';
@@ -33,7 +34,7 @@ const iconsByType = {
 
 export function IncomeScreen({ route }: RouteProps<'Income'>) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const [ledgerFilter, setLedgerFilter] = useLedgerFilter(route.params);
   const [type, setType] = useState<Schemas['IncomeType']>();
   const query = useIncomeEntries({ ...ledgerFilter, type });
@@ -79,7 +80,7 @@ export function IncomeScreen({ route }: RouteProps<'Income'>) {
         <Button
           icon="plus"
           label={t('finance.income.record')}
-          onPress={() => navigate('IncomeForm')}
+          onPress={() => navigation.navigate('IncomeForm')}
         />
       </FloatingActions>
     </Screen>
@@ -88,8 +89,8 @@ export function IncomeScreen({ route }: RouteProps<'Income'>) {
 
 function IncomeCard({ entry }: { entry: Schemas['IncomeEntry'] }) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
-  const isCorrection = entry.amount.startsWith('-');
+  const navigation = useAppNavigation();
+  const isCorrection = isNegative(entry.amount);
   return (
     <RecordCard
       leading={
@@ -100,7 +101,7 @@ function IncomeCard({ entry }: { entry: Schemas['IncomeEntry'] }) {
       amount={entry.amount}
       amountColor={isCorrection ? 'danger' : 'text'}
       badge={isCorrection && <Badge tone="muted" label={t('finance.income.correction')} />}
-      onPress={() => navigate('JournalEntry', { entryId: entry.journalEntryId })}
+      onPress={() => navigation.navigate('JournalEntry', { entryId: entry.journalEntryId })}
     />
   );
 }

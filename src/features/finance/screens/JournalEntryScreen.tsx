@@ -8,6 +8,7 @@ import {
   Button,
   Card,
   FloatingActions,
+  getVisibleData,
   KeyValue,
   Notice,
   QueryView,
@@ -31,12 +32,13 @@ export function JournalEntryScreen({ route }: RouteProps<'JournalEntry'>) {
   const { t } = useTranslation();
   const canManageFinance = usePermission('manage_finance');
   const query = useJournalEntry(route.params.entryId);
+  const entry = getVisibleData(query);
   return (
     <Screen title={t('finance.journal.entry')}>
       <ScrollBody>
-        <QueryView query={query}>{entry => <EntryDetails entry={entry} />}</QueryView>
+        <QueryView query={query}>{data => <EntryDetails entry={data} />}</QueryView>
       </ScrollBody>
-      {canManageFinance && query.data && <VoidAction entry={query.data} />}
+      {canManageFinance && entry && <VoidAction entry={entry} />}
     </Screen>
   );
 }

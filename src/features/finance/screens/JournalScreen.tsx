@@ -4,9 +4,16 @@ import { usePermission } from '@/api/currentUser';
 import type { Schemas } from '@/api/types';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { Button, EmptyState, FloatingActions, PagedList, PickerChip, Screen } from '@/ui';
+import {
+  Button,
+  DayHeader,
+  EmptyState,
+  FloatingActions,
+  PagedList,
+  PickerChip,
+  Screen,
+} from '@/ui';
 import { useJournalEntries } from '../api';
-import { DayHeader } from '../components/DayHeader';
 import { EntryCard } from '../components/EntryCard';
 import { LedgerFilterBar } from '../components/LedgerFilterBar';
 import { entryKindIcons } from '../icons';
@@ -16,7 +23,7 @@ const entryKinds = Object.keys(entryKindIcons) as Schemas['EntryKind'][];
 
 export function JournalScreen({ route }: RouteProps<'Journal'>) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const canManageFinance = usePermission('manage_finance');
   const [filter, setFilter] = useLedgerFilter(route.params);
   const [kind, setKind] = useState<Schemas['EntryKind']>();
@@ -57,7 +64,7 @@ export function JournalScreen({ route }: RouteProps<'Journal'>) {
           <Button
             icon="plus"
             label={t('finance.entryKinds.manual')}
-            onPress={() => navigate('ManualEntryForm')}
+            onPress={() => navigation.navigate('ManualEntryForm')}
           />
         </FloatingActions>
       )}

@@ -40,7 +40,7 @@ function createLine(side: (typeof sides)[number]) {
 export function ManualEntryFormScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const mutation = useRecordManualEntry();
+  const recordEntry = useRecordManualEntry();
   const { date, branchId } = usePostedRecordDefaults();
   const form = useZodForm(schema, {
     date,
@@ -61,7 +61,7 @@ export function ManualEntryFormScreen() {
   const sideOptions = sides.map(value => ({ value, label: t(`finance.sides.${value}`) }));
 
   async function postEntry(body: z.output<typeof schema>) {
-    const { amount } = await mutation.mutateAsync({ body });
+    const { amount } = await recordEntry.mutateAsync({ body });
     showToast(t('finance.manual.posted', { amount }));
     navigation.goBack();
   }

@@ -7,6 +7,7 @@ import {
   Badge,
   Button,
   FloatingActions,
+  getVisibleData,
   MenuRow,
   Notice,
   QueryView,
@@ -27,11 +28,11 @@ const appearanceByState = {
 
 export function MonthsScreen() {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const query = useAccountingMonths();
   const [monthToClose, setMonthToClose] = useState<Month>();
   const [monthToReopen, setMonthToReopen] = useState<Month>();
-  const months = query.data?.months ?? [];
+  const months = getVisibleData(query)?.months ?? [];
   const newestOpenMonth = months.find(item => item.state === 'open');
   const reopenableMonth = months.find(item => item.canReopen);
 
@@ -39,7 +40,7 @@ export function MonthsScreen() {
     if (month.state === 'open') {
       setMonthToClose(month);
     } else {
-      navigate('IncomeStatement', { from: month.firstDay, to: month.lastDay });
+      navigation.navigate('IncomeStatement', { from: month.firstDay, to: month.lastDay });
     }
   }
 

@@ -30,7 +30,7 @@ type TransferControl = Control<z.input<typeof schema>, unknown, z.output<typeof 
 export function TransferFormScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const mutation = useRecordTransfer();
+  const recordTransfer = useRecordTransfer();
   const defaults = usePostedRecordDefaults();
   const form = useZodForm(schema, {
     ...defaults,
@@ -41,14 +41,14 @@ export function TransferFormScreen() {
   });
   const { control } = form;
 
-  async function recordTransfer(body: z.output<typeof schema>) {
-    const { amount } = await mutation.mutateAsync({ body });
+  async function saveTransfer(body: z.output<typeof schema>) {
+    const { amount } = await recordTransfer.mutateAsync({ body });
     showToast(t('finance.transfers.recorded', { amount }));
     navigation.goBack();
   }
 
   return (
-    <FormScreen title={t('finance.transfers.record')} form={form} onSubmit={recordTransfer}>
+    <FormScreen title={t('finance.transfers.record')} form={form} onSubmit={saveTransfer}>
       <AmountField control={control} name="amount" label={t('common.amount')} />
       <Card>
         <BranchField control={control} name="branchId" label={t('finance.transfers.fromBranch')} />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Headline } from '@/features/finance/components/Headline';
 import { computeRatio, formatMoney, formatPercent, isZero } from '@/lib/money';
-import { ProgressBar } from '@/ui';
+import { Headline, ProgressBar } from '@/ui';
 import { useFigureLinks } from '../useFigureLinks';
 import type { DashboardProps } from './DashboardProps';
 

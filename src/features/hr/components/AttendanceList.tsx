@@ -2,18 +2,11 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { DraftList } from '@/features/sync/components/DraftList';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import {
-  Button,
-  EmptyState,
-  FloatingActions,
-  Notice,
-  RecordList,
-  SectionHeader,
-  showErrorToast,
-} from '@/ui';
+import { Button, EmptyState, FloatingActions, Notice, RecordList, showErrorToast } from '@/ui';
 import { useAttendanceDrafts, useSaveAttendance } from '../offlineAttendance';
 import type { UnsavedMarks } from '../useUnsavedMarks';
 import { AttendanceCard } from './AttendanceCard';
+import { AttendanceTally } from './AttendanceTally';
 
 interface AttendanceListProps {
   sheet: Schemas['AttendanceSheet'];
@@ -43,13 +36,6 @@ export function AttendanceList({ sheet, unsavedMarks }: AttendanceListProps) {
     }
   }
 
-  function describeProgress() {
-    if (unmarkedRows.length > 0) {
-      return t('hr.attendance.unmarkedCount', { count: unmarkedRows.length });
-    }
-    return t(changedMarks.length > 0 ? 'hr.attendance.unsaved' : 'hr.attendance.complete');
-  }
-
   function markRestPresent() {
     const marks = unmarkedRows.map(
       ({ employeeId }) => ({ employeeId, status: 'present' }) as const,
@@ -66,10 +52,7 @@ export function AttendanceList({ sheet, unsavedMarks }: AttendanceListProps) {
             <>
               <DraftList drafts={drafts} />
               {rows.some(row => row.locked) && <Notice message={t('hr.attendance.locked')} />}
-              <SectionHeader
-                title={t('hr.employeeCount', { count: rows.length })}
-                detail={describeProgress()}
-              />
+              <AttendanceTally rows={rows} hasUnsavedChanges={changedMarks.length > 0} />
             </>
           )
         }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { isZero } from '@/lib/money';
+import { isNegative, isZero } from '@/lib/money';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { Avatar, RecordCard, Text } from '@/ui';
 import { formatChange } from '../format';
@@ -22,7 +22,7 @@ export function PayslipCard({ payslip }: { payslip: Schemas['PayslipDetail'] }) 
       title={employeeName}
       subtitle={remarks.join(' · ') || payslip.role}
       amount={net}
-      amountColor={net.startsWith('-') ? 'danger' : 'text'}
+      amountColor={isNegative(net) ? 'danger' : 'text'}
       badge={
         netChange !== null &&
         !isZero(netChange) && (
@@ -30,7 +30,7 @@ export function PayslipCard({ payslip }: { payslip: Schemas['PayslipDetail'] }) 
             isTabular
             variant="caption"
             weight="semibold"
-            color={netChange.startsWith('-') ? 'warning' : 'success'}
+            color={isNegative(netChange) ? 'warning' : 'success'}
             style={{ flexShrink: 0 }}
           >
             {formatChange(netChange)}

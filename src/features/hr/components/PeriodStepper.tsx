@@ -18,12 +18,12 @@ export function PeriodStepper(props: PeriodStepperProps) {
   const { previousLabel, nextLabel, onPrevious, onNext, children } = props;
   return (
     <Row gap="xs">
-      <IconButton variant="round" icon="chevron-left" label={previousLabel} onPress={onPrevious} />
+      <IconButton icon="chevron-left" label={previousLabel} onPress={onPrevious} />
       <Column isFlexible align="center">
         {children}
       </Column>
       {onNext ? (
-        <IconButton variant="round" icon="chevron-right" label={nextLabel} onPress={onNext} />
+        <IconButton icon="chevron-right" label={nextLabel} onPress={onNext} />
       ) : (
         <View style={styles.spacer} />
       )}

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
+import { useShareFile } from '@/features/files/useShareFile';
 import { Button, FloatingActions } from '@/ui';
-import { useSharePaymentList } from '../api';
+import { getPaymentListFile } from '../api';
 import { ApproveRunSheet } from './ApproveRunSheet';
 import { PayRunSheet } from './PayRunSheet';
 
 export function RunActions({ run }: { run: Schemas['PayrollRunDetail'] }) {
   const { t } = useTranslation();
-  const sharePaymentList = useSharePaymentList();
+  const { shareFile, isDownloading } = useShareFile();
   const [sheet, setSheet] = useState<'approve' | 'pay' | null>(null);
   return (
     <>
@@ -25,8 +26,8 @@ export function RunActions({ run }: { run: Schemas['PayrollRunDetail'] }) {
             variant="secondary"
             icon="share-variant-outline"
             label={t('hr.payroll.paymentList')}
-            isLoading={sharePaymentList.isPending}
-            onPress={() => sharePaymentList.mutate(run)}
+            isLoading={isDownloading}
+            onPress={() => shareFile(getPaymentListFile(run))}
           />
         )}
         {run.state === 'approved' && (

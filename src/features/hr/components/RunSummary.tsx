@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { formatMoney, isZero } from '@/lib/money';
-import { Column, HeadlineCard, Money, Notice, StepIndicator, Text } from '@/ui';
-import { formatChange, formatNames } from '../format';
-import { HeadlineFigures } from './HeadlineFigures';
+import { Headline, Notice, StepIndicator } from '@/ui';
+import { describeNetChange, formatNames, listRunFigures } from '../format';
 
 const states = ['draft', 'approved', 'paid'] as const satisfies Schemas['PayrollState'][];
 
@@ -15,27 +13,12 @@ export function RunSummary({ run }: { run: Schemas['PayrollRunDetail'] }) {
         labels={states.map(state => t(`states.${state}`))}
         currentIndex={states.indexOf(run.state)}
       />
-      <HeadlineCard>
-        <Column gap="xs">
-          <Text variant="secondary" weight="medium" color="onPrimary">
-            {t('hr.payroll.totalNet')}
-          </Text>
-          <Money variant="display" color="onPrimary" amount={run.net} />
-          {run.netChange !== null && (
-            <Text variant="secondary" color="onPrimary">
-              {isZero(run.netChange)
-                ? t('hr.payroll.noChange')
-                : t('hr.payroll.change', { change: formatChange(run.netChange) })}
-            </Text>
-          )}
-        </Column>
-        <HeadlineFigures
-          figures={[
-            { label: t('hr.pay.gross'), value: formatMoney(run.gross) },
-            { label: t('hr.pay.deductions'), value: formatMoney(run.deductions) },
-          ]}
-        />
-      </HeadlineCard>
+      <Headline
+        label={t('hr.payroll.totalNet')}
+        amount={run.net}
+        caption={describeNetChange(run.netChange)}
+        figures={listRunFigures(run)}
+      />
       {run.state === 'approved' && (
         <Notice message={t('hr.payroll.approvedNotice', { date: run.approvedOn })} />
       )}

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { useBranches } from '@/features/branches/api';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { showToast } from '@/ui';
+import { QueryScreen, showToast } from '@/ui';
 import { useCreateEmployee, useEmployee, useUpdateEmployee } from '../api';
 import { EmployeeForm } from '../components/EmployeeForm';
-import { QueryScreen } from '../components/QueryScreen';
 
 export function EmployeeFormScreen({ route }: RouteProps<'EmployeeForm'>) {
   const employeeId = route.params?.employeeId;
@@ -16,9 +14,7 @@ export function EmployeeFormScreen({ route }: RouteProps<'EmployeeForm'>) {
 function NewEmployeeForm() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const branchesQuery = useBranches();
   const createEmployee = useCreateEmployee();
-  const title = t('hr.employee.newTitle');
 
   async function saveEmployee(body: Schemas['EmployeeInput']) {
     const employee = await createEmployee.mutateAsync({ body });
@@ -26,11 +22,7 @@ function NewEmployeeForm() {
     navigation.replace('Employee', { employeeId: employee.id });
   }
 
-  return (
-    <QueryScreen title={title} query={branchesQuery}>
-      {() => <EmployeeForm title={title} onSubmit={saveEmployee} />}
-    </QueryScreen>
-  );
+  return <EmployeeForm title={t('hr.employee.newTitle')} onSubmit={saveEmployee} />;
 }
 
 function ExistingEmployeeForm({ employeeId }: { employeeId: string }) {

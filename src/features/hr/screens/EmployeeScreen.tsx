@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DocumentsSection } from '@/features/documents/components/DocumentsSection';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { QueryView, Screen, ScrollBody, UnderlinedTabs } from '@/ui';
+import { getVisibleData, QueryView, Screen, ScrollBody, UnderlinedTabs } from '@/ui';
 import { useEmployee } from '../api';
 import { EmployeeAttendance } from '../components/EmployeeAttendance';
 import { EmployeePay } from '../components/EmployeePay';
@@ -21,11 +21,13 @@ export function EmployeeScreen({ route }: RouteProps<'Employee'>) {
     <Screen
       hasBand
       title={t('hr.employee.title')}
-      headerAction={{
-        icon: 'pencil-outline',
-        label: t('common.edit'),
-        onPress: () => navigation.navigate('EmployeeForm', { employeeId }),
-      }}
+      headerAction={
+        getVisibleData(query) && {
+          icon: 'pencil-outline',
+          label: t('common.edit'),
+          onPress: () => navigation.navigate('EmployeeForm', { employeeId }),
+        }
+      }
     >
       <ScrollBody>
         <QueryView query={query}>

@@ -4,12 +4,14 @@ import {
   Button,
   EmptyState,
   FloatingActions,
+  getVisibleData,
   listItems,
   PagedList,
   Screen,
   SectionHeader,
 } from '@/ui';
 import { usePayrollRuns } from '../api';
+import { LatestRunHeadline } from '../components/LatestRunHeadline';
 import { NewRunSheet } from '../components/NewRunSheet';
 import { PayrollRunCard } from '../components/PayrollRunCard';
 
@@ -20,6 +22,7 @@ function getYear(month: string): string {
 export function PayrollScreen() {
   const { t } = useTranslation();
   const query = usePayrollRuns();
+  const runs = listItems(getVisibleData(query));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const createAction = {
     label: t('hr.payroll.newRun'),
@@ -30,6 +33,7 @@ export function PayrollScreen() {
     <Screen title={t('hr.payroll.title')}>
       <PagedList
         query={query}
+        header={runs[0] && <LatestRunHeadline run={runs[0]} />}
         renderItem={(run, previousRun) => (
           <>
             {getYear(run.month) !== getYear(previousRun?.month ?? '') && (
@@ -52,7 +56,7 @@ export function PayrollScreen() {
       </FloatingActions>
       {isSheetOpen && (
         <NewRunSheet
-          existingMonths={listItems(query.data).map(run => run.month)}
+          existingMonths={runs.map(run => run.month)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { formatMonth } from '@/lib/dates';
-import { formatAmount } from '@/lib/money';
+import { formatAmount, isNegative } from '@/lib/money';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   Avatar,
   Button,
   Card,
-  Column,
   FloatingActions,
-  HeadlineCard,
+  getVisibleData,
+  Headline,
   Icon,
   KeyValue,
-  Money,
   Notice,
   QueryView,
   RecordCard,
@@ -30,15 +29,16 @@ export function PayslipScreen({ route }: RouteProps<'Payslip'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = usePayrollRun(runId);
+  const run = getVisibleData(query);
   const title = t('hr.payslip.title');
   return (
     <Screen title={title}>
       <ScrollBody>
         <QueryView query={query}>
-          {run => <PayslipBody run={run} employeeId={employeeId} />}
+          {data => <PayslipBody run={data} employeeId={employeeId} />}
         </QueryView>
       </ScrollBody>
-      {query.data && query.data.state !== 'draft' && (
+      {run && run.state !== 'draft' && (
         <FloatingActions>
           <Button
             icon="file-pdf-box"
@@ -46,7 +46,7 @@ export function PayslipScreen({ route }: RouteProps<'Payslip'>) {
             onPress={() =>
               navigation.navigate('FileViewer', {
                 title,
-                file: getPayslipFile(query.data, employeeId),
+                file: getPayslipFile(run, employeeId),
               })
             }
           />
@@ -70,18 +70,12 @@ function PayslipBody({ run, employeeId }: PayslipBodyProps) {
   }
   return (
     <>
-      <HeadlineCard>
-        <Column gap="xs">
-          <Text variant="secondary" weight="medium" color="onPrimary">
-            {t('hr.pay.net')}
-          </Text>
-          <Money variant="display" color="onPrimary" amount={payslip.net} />
-          <Text variant="secondary" color="onPrimary">
-            {`${formatMonth(run.month)} · ${t(`states.${run.state}`)}`}
-          </Text>
-        </Column>
-      </HeadlineCard>
-      {payslip.net.startsWith('-') && (
+      <Headline
+        label={t('hr.pay.net')}
+        amount={payslip.net}
+        caption={`${formatMonth(run.month)} · ${t(`states.${run.state}`)}`}
+      />
+      {isNegative(payslip.net) && (
         <Notice
           tone="danger"
           message={t('hr.errors.negative_net_pay', { name: payslip.employeeName })}

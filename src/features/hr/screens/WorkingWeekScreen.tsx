@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '@/ui';
 import { useWorkingWeek } from '../api';
-import { QueryScreen } from '../components/QueryScreen';
 import { WorkingWeekForm } from '../components/WorkingWeekForm';
 
 export function WorkingWeekScreen() {

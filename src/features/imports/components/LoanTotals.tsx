@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { ReportHeadline } from '@/features/reports/components/ReportHeadline';
 import { formatCount, formatMoney, isZero } from '@/lib/money';
-import { Card, Divider, KeyValue } from '@/ui';
+import { Card, Divider, Headline, KeyValue } from '@/ui';
 
 interface LoanTotalsProps {
   result: Schemas['LoanImportResult'];
@@ -15,7 +14,7 @@ export function LoanTotals({ result, cutoverDate }: LoanTotalsProps) {
   const { totals, acceptedCount, skippedCount } = result;
   return (
     <>
-      <ReportHeadline
+      <Headline
         label={t('imports.loans.owedOn', { date: cutoverDate })}
         value={formatMoney(totals.balance)}
         figures={[

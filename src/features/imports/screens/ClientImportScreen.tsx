@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ReportHeadline } from '@/features/reports/components/ReportHeadline';
 import { formatCount, formatMoney } from '@/lib/money';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { Card, KeyValue } from '@/ui';
+import { Card, Headline, KeyValue } from '@/ui';
 import { ColumnGuide } from '../components/ColumnGuide';
 import { ImportFlowScreen } from '../components/ImportFlowScreen';
 import { useImportFlow } from '../useImportFlow';
@@ -20,7 +19,7 @@ export function ClientImportScreen() {
         onPress: () => navigation.replace('LoanImport'),
       }}
       renderSummary={result => (
-        <ReportHeadline
+        <Headline
           label={t('imports.clients.new')}
           value={formatCount(result.acceptedCount)}
           figures={[

@@ -16,15 +16,15 @@ interface InvestorSheetProps {
 
 export function InvestorSheet({ investor, onCreated, onClose }: InvestorSheetProps) {
   const { t } = useTranslation();
-  const creation = useCreateInvestor();
-  const update = useUpdateInvestor();
+  const createInvestor = useCreateInvestor();
+  const updateInvestor = useUpdateInvestor();
   const form = useZodForm(schema, { name: investor?.name ?? '', phone: investor?.phone ?? '' });
 
   async function saveInvestor(body: z.output<typeof schema>) {
     if (investor) {
-      await update.mutateAsync({ params: { path: { investor_id: investor.id } }, body });
+      await updateInvestor.mutateAsync({ params: { path: { investor_id: investor.id } }, body });
     } else {
-      const { id } = await creation.mutateAsync({ body });
+      const { id } = await createInvestor.mutateAsync({ body });
       onCreated?.(id);
     }
     showToast(t('common.saved'));

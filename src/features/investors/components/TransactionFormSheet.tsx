@@ -30,13 +30,13 @@ interface TransactionFormSheetProps {
 
 export function TransactionFormSheet({ investor, kind, onClose }: TransactionFormSheetProps) {
   const { t } = useTranslation();
-  const mutation = useRecordInvestorTransaction();
+  const recordTransaction = useRecordInvestorTransaction();
   const form = useZodForm(schema, { ...usePostedRecordDefaults(), account: 'bank', reference: '' });
   const { control } = form;
 
-  async function recordTransaction(values: z.output<typeof schema>) {
+  async function saveTransaction(values: z.output<typeof schema>) {
     const params = { path: { investor_id: investor.id } };
-    const { amount } = await mutation.mutateAsync({ params, body: { ...values, kind } });
+    const { amount } = await recordTransaction.mutateAsync({ params, body: { ...values, kind } });
     showToast(t(`investors.recorded.${kind}`, { amount }));
     onClose();
   }
@@ -49,7 +49,7 @@ export function TransactionFormSheet({ investor, kind, onClose }: TransactionFor
       submitLabel={({ amount }) =>
         amount ? t('investors.recordAmount', { amount }) : t('investors.record')
       }
-      onSubmit={recordTransaction}
+      onSubmit={saveTransaction}
       onClose={onClose}
     >
       <AmountField

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { isZero } from '@/lib/money';
 import type { RouteProps } from '@/navigation/types';
-import { Button, FloatingActions, QueryView, Screen, ScrollBody } from '@/ui';
+import { Button, FloatingActions, getVisibleData, QueryView, Screen, ScrollBody } from '@/ui';
 import { useInvestor } from '../api';
 import { InvestorCard } from '../components/InvestorCard';
 import { InvestorSheet } from '../components/InvestorSheet';
@@ -13,7 +13,7 @@ import { TransactionsSection } from '../components/TransactionsSection';
 export function InvestorScreen({ route }: RouteProps<'Investor'>) {
   const { t } = useTranslation();
   const query = useInvestor(route.params.investorId);
-  const investor = query.data;
+  const investor = getVisibleData(query);
   const [isEditing, setIsEditing] = useState(false);
   const [newKind, setNewKind] = useState<Schemas['InvestorTransactionKind']>();
   return (

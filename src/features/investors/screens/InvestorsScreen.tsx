@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Headline } from '@/features/finance/components/Headline';
 import { formatMoney, formatPercent } from '@/lib/money';
 import { formatPhone } from '@/lib/phone';
 import { useSearchText } from '@/lib/useSearchText';
@@ -11,6 +10,7 @@ import {
   Button,
   EmptyState,
   FloatingActions,
+  Headline,
   NoMatchesState,
   PagedList,
   RecordCard,
@@ -22,12 +22,12 @@ import { InvestorSheet } from '../components/InvestorSheet';
 
 export function InvestorsScreen() {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const { box, search } = useSearchText();
   const query = useInvestors(search);
   const { data: totals } = useCapitalTotals();
   const [isAdding, setIsAdding] = useState(false);
-  const openInvestor = (investorId: string) => navigate('Investor', { investorId });
+  const openInvestor = (investorId: string) => navigation.navigate('Investor', { investorId });
   return (
     <Screen
       title={t('investors.title')}

@@ -1,26 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { downloadFile } from '@/api/transfers';
-import { useDevice } from '@/device/DeviceContext';
+import { useShareFile } from '@/features/files/useShareFile';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { Button, FloatingActions, MenuSheet, showErrorToast } from '@/ui';
-import type { ExportFormat, ExportSource } from '../exportSources';
+import { Button, FloatingActions, MenuSheet } from '@/ui';
+import type { ExportSource } from '../exportSources';
 import { EmailSheet } from './EmailSheet';
 
 export function ExportActions({ source }: { source: ExportSource }) {
   const { t } = useTranslation();
-  const device = useDevice();
   const navigation = useAppNavigation();
   const [sheet, setSheet] = useState<'menu' | 'email' | null>(null);
-  const [isDownloading, setIsDownloading] = useState(false);
-
-  function shareFile(format: ExportFormat) {
-    setIsDownloading(true);
-    downloadFile(device, source.getFile(format))
-      .finally(() => setIsDownloading(false))
-      .then(device.shareFile)
-      .catch(showErrorToast);
-  }
+  const { shareFile, isDownloading } = useShareFile();
 
   function viewPdf() {
     navigation.navigate('FileViewer', { title: source.title, file: source.getFile('pdf') });
@@ -52,13 +42,13 @@ export function ExportActions({ source }: { source: ExportSource }) {
               icon: 'file-document-outline',
               label: t('reports.export.sharePdf'),
               description: t('reports.export.sharePdfHint'),
-              onPress: () => shareFile('pdf'),
+              onPress: () => shareFile(source.getFile('pdf')),
             },
             {
               icon: 'table-large',
               label: t('reports.export.shareCsv'),
               description: t('reports.export.shareCsvHint'),
-              onPress: () => shareFile('csv'),
+              onPress: () => shareFile(source.getFile('csv')),
             },
             {
               icon: 'email-outline',

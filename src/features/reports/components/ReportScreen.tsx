@@ -1,16 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
-import { BranchFilter } from '@/features/branches/components/BranchFilter';
-import {
-  DateRangeFilter,
-  getVisibleData,
-  QueryView,
-  Screen,
-  ScrollBody,
-  type QueryState,
-} from '@/ui';
+import { LedgerFilterBar } from '@/features/finance/components/LedgerFilterBar';
+import { isValidRange } from '@/features/finance/useLedgerFilter';
+import { getVisibleData, QueryView, Screen, ScrollBody, type QueryState } from '@/ui';
 import { useReportExport, type ExportQuery } from '../exportSources';
-import { isValidRange } from '../useReportFilter';
 import { ExportActions } from './ExportActions';
 
 interface ReportScreenProps<Data> {
@@ -30,13 +23,9 @@ export function ReportScreen<Data>(props: ReportScreenProps<Data>) {
   return (
     <Screen title={source.title}>
       <ScrollBody>
-        <DateRangeFilter value={filter} onChange={range => onFilterChange({ ...filter, ...range })}>
-          <BranchFilter
-            value={filter.branchId}
-            onChange={branchId => onFilterChange({ ...filter, branchId })}
-          />
+        <LedgerFilterBar value={filter} onChange={onFilterChange}>
           {chips}
-        </DateRangeFilter>
+        </LedgerFilterBar>
         {isValidRange(filter) && <QueryView query={query}>{children}</QueryView>}
       </ScrollBody>
       {getVisibleData(query) !== undefined && <ExportActions source={source} />}

@@ -2,10 +2,10 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
 import { getAccountName } from '@/features/finance/accountNames';
+import type { LedgerFilter } from '@/features/finance/useLedgerFilter';
 import { formatAmount, getCurrency, isZero } from '@/lib/money';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { RowGroup, Section } from '@/ui';
-import type { ReportFilter } from '../useReportFilter';
 import { StatementRow } from './StatementRow';
 
 interface StatementSectionProps {
@@ -13,7 +13,7 @@ interface StatementSectionProps {
   totalLabel: string;
   section: Schemas['StatementSection'];
   /** The entries that a line opens. */
-  filter: ReportFilter;
+  filter: LedgerFilter;
   /** Rows between the accounts and the total. */
   children?: ReactNode;
 }

@@ -1,28 +1,27 @@
 import { useTranslation } from 'react-i18next';
+import { useLedgerFilter } from '@/features/finance/useLedgerFilter';
 import { formatMoney } from '@/lib/money';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { RowGroup } from '@/ui';
+import { Headline, RowGroup } from '@/ui';
 import { useBalanceSheet } from '../api';
 import { Footnote } from '../components/Footnote';
-import { ReportHeadline } from '../components/ReportHeadline';
 import { ReportScreen } from '../components/ReportScreen';
 import { StatementRow } from '../components/StatementRow';
 import { describePreviousAmount, StatementSection } from '../components/StatementSection';
-import { useReportFilter } from '../useReportFilter';
 
 export function BalanceSheetScreen({ route }: RouteProps<'BalanceSheet'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [filter, setFilter] = useReportFilter(route.params);
+  const [filter, setFilter] = useLedgerFilter(route.params);
   const query = useBalanceSheet(filter);
   return (
     <ReportScreen report="balance-sheet" filter={filter} onFilterChange={setFilter} query={query}>
       {report => (
         <>
-          <ReportHeadline
+          <Headline
             label={t('reports.balance.assetsAsAt', { day: filter.to })}
-            value={formatMoney(report.assets.total)}
+            amount={report.assets.total}
             figures={[
               {
                 label: t('reports.balance.liabilities'),

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '@/lib/dates';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   Avatar,
   Badge,
+  DayHeader,
   EmptyState,
   listItems,
   PagedList,
   RecordCard,
   Screen,
-  SectionHeader,
 } from '@/ui';
 import { useDisbursedLoans } from '../api';
 import { ExportActions } from '../components/ExportActions';
@@ -34,9 +33,7 @@ export function DisbursedLoansScreen({ route: { params } }: RouteProps<'Disburse
         }
         renderItem={(loan, previousLoan) => (
           <>
-            {loan.disbursedOn !== previousLoan?.disbursedOn && (
-              <SectionHeader title={formatDate(loan.disbursedOn)} />
-            )}
+            <DayHeader date={loan.disbursedOn} previousDate={previousLoan?.disbursedOn} />
             <RecordCard
               leading={<Avatar name={loan.clientName} />}
               title={loan.clientName}

@@ -1,29 +1,29 @@
 import { useTranslation } from 'react-i18next';
+import { useLedgerFilter } from '@/features/finance/useLedgerFilter';
 import { formatCount, formatMoney } from '@/lib/money';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { EmptyState, MenuRow, RowGroup, Section } from '@/ui';
+import { EmptyState, Headline, MenuRow, RowGroup, Section } from '@/ui';
 import { useDisbursementsReport } from '../api';
 import { DailyTotals } from '../components/DailyTotals';
 import { Footnote } from '../components/Footnote';
-import { ReportHeadline } from '../components/ReportHeadline';
+import { MethodSection } from '../components/MethodSection';
 import { ReportScreen } from '../components/ReportScreen';
 import { ShareRow } from '../components/ShareRow';
-import { useReportFilter } from '../useReportFilter';
 
 export function DisbursementsReportScreen({ route }: RouteProps<'DisbursementsReport'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [filter, setFilter] = useReportFilter(route.params);
+  const [filter, setFilter] = useLedgerFilter(route.params);
   const query = useDisbursementsReport(filter);
   const formatCountLabel = (count: number) => t('reports.loanCount', { count });
   return (
     <ReportScreen report="disbursements" filter={filter} onFilterChange={setFilter} query={query}>
       {report => (
         <>
-          <ReportHeadline
+          <Headline
             label={t('reports.disbursements.principal')}
-            value={formatMoney(report.principal)}
+            amount={report.principal}
             figures={[
               { label: t('reports.disbursements.paidOut'), value: formatMoney(report.paidOut) },
               { label: t('reports.disbursements.fees'), value: formatMoney(report.fees) },
@@ -57,18 +57,7 @@ export function DisbursementsReportScreen({ route }: RouteProps<'DisbursementsRe
                   ))}
                 </RowGroup>
               </Section>
-              <Section title={t('reports.byMethod')}>
-                <RowGroup>
-                  {report.byMethod.map(item => (
-                    <ShareRow
-                      key={item.method}
-                      label={t(`cashAccounts.${item.method}`)}
-                      countLabel={formatCountLabel(item.count)}
-                      subtotal={item}
-                    />
-                  ))}
-                </RowGroup>
-              </Section>
+              <MethodSection subtotals={report.byMethod} formatCountLabel={formatCountLabel} />
               <DailyTotals
                 name={t('reports.disbursements.principal')}
                 days={report.byDay}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAccountName } from '@/features/finance/accountNames';
+import { useLedgerFilter } from '@/features/finance/useLedgerFilter';
 import { formatMoney, getCurrency } from '@/lib/money';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -9,12 +10,11 @@ import { useGeneralLedger } from '../api';
 import { Footnote } from '../components/Footnote';
 import { LedgerAccountCard } from '../components/LedgerAccountCard';
 import { ReportScreen } from '../components/ReportScreen';
-import { useReportFilter } from '../useReportFilter';
 
 export function GeneralLedgerScreen({ route }: RouteProps<'GeneralLedger'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [filter, setFilter] = useReportFilter(route.params);
+  const [filter, setFilter] = useLedgerFilter(route.params);
   const [accountId, setAccountId] = useState<string>();
   const everyAccount = useGeneralLedger(filter).data?.accounts ?? [];
   const query = useGeneralLedger({ ...filter, accountId });

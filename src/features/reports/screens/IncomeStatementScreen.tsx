@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { formatMoney } from '@/lib/money';
+import { useLedgerFilter } from '@/features/finance/useLedgerFilter';
 import type { RouteProps } from '@/navigation/types';
 import { useIncomeStatement } from '../api';
 import { Footnote } from '../components/Footnote';
-import { ReportHeadline } from '../components/ReportHeadline';
 import { ReportScreen } from '../components/ReportScreen';
 import { StatementSection } from '../components/StatementSection';
-import { useReportFilter } from '../useReportFilter';
+import { SurplusHeadline } from '../components/SurplusHeadline';
 
 export function IncomeStatementScreen({ route }: RouteProps<'IncomeStatement'>) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useReportFilter(route.params);
+  const [filter, setFilter] = useLedgerFilter(route.params);
   const query = useIncomeStatement(filter);
   return (
     <ReportScreen
@@ -19,29 +18,27 @@ export function IncomeStatementScreen({ route }: RouteProps<'IncomeStatement'>) 
       onFilterChange={setFilter}
       query={query}
     >
-      {({ income, expenses, surplus, previousStart, previousEnd }) => (
+      {statement => (
         <>
-          <ReportHeadline
-            label={t(surplus.startsWith('-') ? 'reports.income.deficit' : 'reports.income.surplus')}
-            value={formatMoney(surplus)}
-            figures={[
-              { label: t('reports.income.income'), value: formatMoney(income.total) },
-              { label: t('reports.income.expenditure'), value: formatMoney(expenses.total) },
-            ]}
-          />
+          <SurplusHeadline statement={statement} />
           <StatementSection
             title={t('reports.income.income')}
             totalLabel={t('reports.income.totalIncome')}
-            section={income}
+            section={statement.income}
             filter={filter}
           />
           <StatementSection
             title={t('reports.income.expenditure')}
             totalLabel={t('reports.income.totalExpenditure')}
-            section={expenses}
+            section={statement.expenses}
             filter={filter}
           />
-          <Footnote>{t('reports.income.basis', { previousStart, previousEnd })}</Footnote>
+          <Footnote>
+            {t('reports.income.basis', {
+              previousStart: statement.previousStart,
+              previousEnd: statement.previousEnd,
+            })}
+          </Footnote>
         </>
       )}
     </ReportScreen>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { formatDate } from '@/lib/dates';
-import { formatAmount, formatMoney, getCurrency, isZero } from '@/lib/money';
+import { formatAmount, formatMoney, getCurrency, isNegative, isZero } from '@/lib/money';
 import type { RouteProps } from '@/navigation/types';
 import {
   Avatar,
@@ -125,7 +125,7 @@ function TransactionsSection({ statement }: StatementProps) {
             label={t(`reports.loanStatement.lines.${line.source ?? line.kind}`)}
             description={[formatDate(line.date), line.receiptNo].filter(Boolean).join(' · ')}
             amount={line.amount}
-            amountColor={line.amount.startsWith('-') ? 'success' : undefined}
+            amountColor={isNegative(line.amount) ? 'success' : undefined}
             amountCaption={t('reports.loanStatement.runningBalance', {
               amount: formatAmount(line.balance),
             })}

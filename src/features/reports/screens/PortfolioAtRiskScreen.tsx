@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
+import { useLedgerFilter } from '@/features/finance/useLedgerFilter';
 import { formatMoney, formatPercent } from '@/lib/money';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { RowGroup, Section } from '@/ui';
+import { Headline, RowGroup, Section } from '@/ui';
 import { usePortfolioAtRisk } from '../api';
 import { Footnote } from '../components/Footnote';
-import { ReportHeadline } from '../components/ReportHeadline';
 import { ReportScreen } from '../components/ReportScreen';
 import { ShareRow } from '../components/ShareRow';
 import { tonesByBucket } from '../riskBuckets';
-import { useReportFilter } from '../useReportFilter';
 
 export function PortfolioAtRiskScreen({ route }: RouteProps<'PortfolioAtRisk'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [filter, setFilter] = useReportFilter(route.params);
+  const [filter, setFilter] = useLedgerFilter(route.params);
   const query = usePortfolioAtRisk(filter);
 
   function openLoans(asOf: string, bucket?: Schemas['RiskBucket']) {
@@ -31,7 +30,7 @@ export function PortfolioAtRiskScreen({ route }: RouteProps<'PortfolioAtRisk'>) 
     >
       {report => (
         <>
-          <ReportHeadline
+          <Headline
             label={t('reports.risk.par30AsAt', { day: report.asOf })}
             value={formatPercent(report.par30Pct)}
             figures={[

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '@/api/currentUser';
+import { toMonth } from '@/lib/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { MenuRow, RowGroup, Screen, ScrollBody, Section } from '@/ui';
+import { getPresetRange, MenuRow, QueryView, RowGroup, Screen, ScrollBody, Section } from '@/ui';
+import { useIncomeStatement } from '../api';
+import { SurplusHeadline } from '../components/SurplusHeadline';
 
 const reportsByGroup = {
   statements: [
@@ -26,9 +29,20 @@ export function ReportsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canCheckBooks = usePermission('manage_finance');
+  const thisMonth = getPresetRange('thisMonth');
+  const query = useIncomeStatement(thisMonth);
   return (
     <Screen title={t('tabs.Reports')}>
-      <ScrollBody isRefreshable={false}>
+      <ScrollBody>
+        <QueryView query={query} skeletonRowCount={2}>
+          {statement => (
+            <SurplusHeadline
+              statement={statement}
+              caption={t('reports.menu.monthToDate', { month: toMonth(thisMonth.to) })}
+              onPress={() => navigation.navigate('IncomeStatement')}
+            />
+          )}
+        </QueryView>
         {(['statements', 'lending'] as const).map(group => (
           <Section key={group} title={t(`reports.menu.${group}`)}>
             <RowGroup>
@@ -50,16 +64,16 @@ export function ReportsScreen() {
             <MenuRow
               icon="format-list-bulleted"
               tone="muted"
-              label={t('reports.menu.journal')}
-              description={t('reports.menu.journalHint')}
+              label={t('finance.journal.title')}
+              description={t('finance.journal.purpose')}
               onPress={() => navigation.navigate('Journal')}
             />
             {canCheckBooks && (
               <MenuRow
                 icon="shield-check-outline"
                 tone="muted"
-                label={t('reports.menu.bookCheck')}
-                description={t('reports.menu.bookCheckHint')}
+                label={t('finance.check.title')}
+                description={t('finance.check.purpose')}
                 onPress={() => navigation.navigate('BookCheck')}
               />
             )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { getAccountName } from '@/features/finance/accountNames';
+import { useLedgerFilter, type LedgerFilter } from '@/features/finance/useLedgerFilter';
 import { formatMoney, getCurrency, isZero } from '@/lib/money';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -9,11 +10,10 @@ import { useTrialBalance } from '../api';
 import { Footnote } from '../components/Footnote';
 import { ReportScreen } from '../components/ReportScreen';
 import { StatementRow } from '../components/StatementRow';
-import { useReportFilter, type ReportFilter } from '../useReportFilter';
 
 export function TrialBalanceScreen({ route }: RouteProps<'TrialBalance'>) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useReportFilter(route.params);
+  const [filter, setFilter] = useLedgerFilter(route.params);
   const query = useTrialBalance(filter);
   return (
     <ReportScreen report="trial-balance" filter={filter} onFilterChange={setFilter} query={query}>
@@ -43,7 +43,7 @@ interface BalancesSectionProps {
   side: 'debit' | 'credit';
   rows: Schemas['TrialBalanceRow'][];
   total: string;
-  filter: ReportFilter;
+  filter: LedgerFilter;
 }
 
 /** One side at a time, because a phone is too narrow for a name and two columns of amounts. */

@@ -29,18 +29,24 @@ function createSchema({ isNewUser }: { isNewUser: boolean }) {
 
 type UserValues = z.output<ReturnType<typeof createSchema>>;
 
-/** Edits `user`, or creates one without it. */
-export function UserForm({ user }: { user?: Schemas['UserSummary'] }) {
+interface UserFormProps {
+  /** Undefined adds a user. */
+  user?: Schemas['UserSummary'];
+  defaultRole?: Schemas['Role'];
+}
+
+export function UserForm({ user, defaultRole = 'officer' }: UserFormProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const createUser = useCreateUser();
   const updateUser = useUpdateUser();
   const { data: branches = [] } = useBranches();
-  const defaultBranchId = useDefaultBranchId();
+  const onlyBranchId = useDefaultBranchId();
+  const defaultBranchId = defaultRole === 'officer' ? onlyBranchId : '';
   const form = useZodForm(createSchema({ isNewUser: !user }), {
     name: user?.name ?? '',
     email: user?.email ?? '',
-    role: user?.role ?? 'officer',
+    role: user?.role ?? defaultRole,
     branchId: user ? (user.branchId ?? '') : defaultBranchId,
     password: '',
   });

@@ -7,6 +7,7 @@ import {
   Column,
   Divider,
   FloatingActions,
+  getVisibleData,
   IconTile,
   KeyValue,
   Notice,
@@ -60,7 +61,7 @@ export function InstitutionScreen() {
           )}
         </QueryView>
       </ScrollBody>
-      {query.data && (
+      {getVisibleData(query) && (
         <FloatingActions>
           <Button
             icon="pencil-outline"

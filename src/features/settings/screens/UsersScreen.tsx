@@ -8,8 +8,8 @@ import {
   Button,
   ChipBar,
   ChipOptions,
-  EmptyState,
   FloatingActions,
+  NoMatchesState,
   PagedList,
   RecordCard,
   Screen,
@@ -52,13 +52,7 @@ export function UsersScreen() {
             onPress={() => navigation.navigate('User', { userId: user.id })}
           />
         )}
-        empty={
-          <EmptyState
-            icon="account-search-outline"
-            title={t('common.noMatches')}
-            message={t('common.noMatchesHint')}
-          />
-        }
+        empty={<NoMatchesState />}
       />
       <FloatingActions>
         <Button

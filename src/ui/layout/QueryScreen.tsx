@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { QueryView, Screen, ScrollBody, type QueryState } from '@/ui';
+import { QueryView, type QueryState } from '../states/QueryView';
+import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
 
 interface QueryScreenProps<Data> {
   title: string;
