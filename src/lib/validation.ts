@@ -24,6 +24,10 @@ export const noteSchema = requireText(2000);
 /** For a choice or date field, whose value is '' until one is picked. */
 export const selectionSchema = z.string().min(1, { error: () => t('validation.choose') });
 
+export const CASH_ACCOUNTS = ['mpesa', 'cash', 'bank'] as const;
+
+export const cashAccountSchema = z.enum(CASH_ACCOUNTS);
+
 export const emailSchema = requireText(254).pipe(z.email({ error: () => t('validation.email') }));
 
 export const phoneSchema = requireText(30).regex(/^(0\d{3} ?\d{3} ?\d{3}|\+[\d ]{8,18})$/, {

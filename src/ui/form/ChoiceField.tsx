@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CASH_ACCOUNTS } from '@/lib/validation';
 import { ChipOptions } from '../controls/ChipBar';
 import type { Option } from '../controls/Option';
 import { SelectBox } from '../controls/SelectBox';
@@ -52,7 +53,6 @@ export function CashAccountField<Input extends FieldValues, Output>(
   props: ControlledProps<Input, Output>,
 ) {
   const { t } = useTranslation();
-  const accounts = ['mpesa', 'cash', 'bank'] as const;
-  const options = accounts.map(value => ({ value, label: t(`cashAccounts.${value}`) }));
+  const options = CASH_ACCOUNTS.map(value => ({ value, label: t(`cashAccounts.${value}`) }));
   return <ChoiceField {...props} options={options} />;
 }

@@ -8,7 +8,7 @@ import { useDevice } from '@/device/DeviceContext';
 import { describeLoan } from '@/features/loans/descriptions';
 import { getToday, toInstant, toLocalDate } from '@/lib/dates';
 import { isZero, toAmountInput } from '@/lib/money';
-import { allowText, amountSchema, selectionSchema } from '@/lib/validation';
+import { allowText, amountSchema, cashAccountSchema, selectionSchema } from '@/lib/validation';
 import {
   AmountField,
   CashAccountField,
@@ -37,7 +37,7 @@ interface RecordPaymentSheetProps {
 const schema = z
   .object({
     amount: amountSchema,
-    source: z.enum(['cash', 'mpesa', 'bank']),
+    source: cashAccountSchema,
     receiptNo: allowText(40),
     paidAt: selectionSchema,
   })

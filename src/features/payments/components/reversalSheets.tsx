@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/api/types';
-import { noteSchema } from '@/lib/validation';
+import { cashAccountSchema, noteSchema } from '@/lib/validation';
 import {
   CashAccountField,
   FormSheet,
@@ -44,7 +44,7 @@ export function ReverseSheet({ payment, onClose }: ReversalSheetProps) {
   );
 }
 
-const refundSchema = z.object({ method: z.enum(['mpesa', 'cash', 'bank']), reason: noteSchema });
+const refundSchema = z.object({ method: cashAccountSchema, reason: noteSchema });
 
 export function RefundSheet({ payment, onClose }: ReversalSheetProps) {
   const { t } = useTranslation();

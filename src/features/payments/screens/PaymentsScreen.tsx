@@ -6,6 +6,7 @@ import { LoanPickerSheet } from '@/features/loans/components/LoanPickerSheet';
 import { formatRelativeDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { useSearchText } from '@/lib/useSearchText';
+import { CASH_ACCOUNTS } from '@/lib/validation';
 import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
@@ -43,8 +44,6 @@ const tabsByMatchState: Record<Schemas['MatchState'], Tab> = {
   reversed: 'reversed',
   refunded: 'reversed',
 };
-
-const SOURCES = ['mpesa', 'cash', 'bank'] as const;
 
 export function PaymentsScreen({ route }: RouteProps<'Payments'>) {
   const { t } = useTranslation();
@@ -107,7 +106,7 @@ export function PaymentsScreen({ route }: RouteProps<'Payments'>) {
             onChange={setSource}
             options={[
               { value: undefined, label: t('payments.allMethods') },
-              ...SOURCES.map(value => ({ value, label: getSourceName(value) })),
+              ...CASH_ACCOUNTS.map(value => ({ value, label: getSourceName(value) })),
             ]}
           />
         </ChipBar>

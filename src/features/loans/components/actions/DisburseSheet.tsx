@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getToday } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
-import { allowText, selectionSchema } from '@/lib/validation';
+import { allowText, cashAccountSchema, selectionSchema } from '@/lib/validation';
 import {
   Card,
   CashAccountField,
@@ -19,7 +19,7 @@ import type { LoanSheetProps } from './LoanSheetProps';
 import { PayoutReferenceField } from './PayoutReferenceField';
 
 const schema = z.object({
-  method: z.enum(['mpesa', 'cash', 'bank']),
+  method: cashAccountSchema,
   reference: allowText(),
   disbursedOn: selectionSchema,
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { formatMoney, toAmountInput } from '@/lib/money';
-import { allowText, amountSchema, selectionSchema } from '@/lib/validation';
+import { allowText, amountSchema, cashAccountSchema, selectionSchema } from '@/lib/validation';
 import {
   AmountField,
   CashAccountField,
@@ -19,7 +19,7 @@ import { PayoutReferenceField } from './PayoutReferenceField';
 
 const refundSchema = z.object({
   amount: amountSchema,
-  method: z.enum(['mpesa', 'cash', 'bank']),
+  method: cashAccountSchema,
   reference: allowText(),
 });
 
