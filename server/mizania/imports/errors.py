@@ -50,5 +50,9 @@ class OtherPaybillError(InvalidInputError):
     field = "file"
 
 
+class CutoverDayNotEndedError(InvalidInputError):
+    code = "cutover_day_not_ended"
+
+
 class ReversalNotHeldError(ConflictError):
     code = "reversal_not_held"

@@ -1,7 +1,7 @@
 """Imports running loans as at the end of a cutover day, against opening equity."""
 
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, timedelta
 
 from sqlalchemy.orm import Session
 
@@ -13,6 +13,7 @@ from mizania.core.database import raise_on_duplicate
 from mizania.core.errors import ConflictError
 from mizania.core.money import ZERO
 from mizania.core.scope import select_in_scope
+from mizania.imports.cutover import check_cutover_date
 from mizania.imports.errors import NoRowsError
 from mizania.imports.layouts import LOAN_COLUMNS
 from mizania.imports.models import ImportKind
@@ -34,7 +35,7 @@ from mizania.loans.recompute import recompute_loans
 
 
 def import_loans(
-    session: Session, actor: Actor, *, file: ImportFile, cutover_on: date, dry_run: bool
+    session: Session, actor: Actor, *, file: ImportFile, cutover_on: date | None, dry_run: bool
 ) -> LoanImportResult:
     table = Table(file.content, LOAN_COLUMNS)
     if not table.sheet.rows:
@@ -42,7 +43,8 @@ def import_loans(
     if not dry_run:
         lock_imports(session, actor)
     period = get_open_period(session, actor)
-    period.check_date(cutover_on, field="cutoverDate")
+    cutover_on = cutover_on or period.today - timedelta(days=1)
+    check_cutover_date(period, cutover_on, field="cutoverDate")
     reader = RunningLoanReader(session, actor, cutover_on)
     accepted: list[RunningLoan] = []
     totals = LoanImportTotals()
@@ -55,6 +57,7 @@ def import_loans(
         **dict(table.build_report()),
         accepted_count=len(accepted),
         skipped_count=reader.skipped_count,
+        cutover_date=cutover_on,
         totals=totals,
     )
     if accepted and not dry_run:

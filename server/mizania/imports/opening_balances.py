@@ -1,6 +1,5 @@
 """Opening Cash, Bank and M-PESA balances, and the overview of moving in."""
 
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -12,6 +11,7 @@ from mizania.core.actor import Actor
 from mizania.core.models import InstitutionRecord
 from mizania.core.money import sum_amounts
 from mizania.core.scope import build_scope_filter, select_in_scope
+from mizania.imports.cutover import check_cutover_date, find_cutover_date
 from mizania.imports.models import Import, ImportKind, OpeningCashBalance
 from mizania.imports.runs import lock_imports
 from mizania.imports.schemas.overview import (
@@ -38,7 +38,7 @@ def set_opening_balance(
     if balance and all(getattr(balance, name) == value for name, value in values):
         return balance
     period = get_open_period(session, actor)
-    period.check_date(values.date, field="date")
+    check_cutover_date(period, values.date, field="date")
     entries = []
     if balance:
         entries.append(_build_entry(balance, branch, sign=-1))
@@ -50,18 +50,6 @@ def set_opening_balance(
         create_record(session, actor, balance, action="opening_balance.recorded")
     post_entries(session, actor, period, [*entries, _build_entry(balance, branch, sign=1)])
     return balance
-
-
-def find_cutover_date(session: Session, actor: Actor) -> date | None:
-    """Return the earliest day at whose end loans or opening balances were taken over."""
-    loans_date = select(func.min(Import.cutover_on)).where(build_scope_filter(actor, Import))
-    balances_date = select(func.min(OpeningCashBalance.date)).where(
-        build_scope_filter(actor, OpeningCashBalance)
-    )
-    cutover_date: date | None = session.scalar(
-        select(func.least(loans_date.scalar_subquery(), balances_date.scalar_subquery()))
-    )
-    return cutover_date
 
 
 def get_overview(session: Session, actor: Actor) -> ImportOverview:

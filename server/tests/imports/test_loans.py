@@ -136,15 +136,26 @@ def test_account_number_that_is_another_clients_id_is_an_error(lender):
 
 
 @pytest.mark.parametrize(
-    ("cutover_date", "code"), [("2026-03-18", "future_date"), ("2026-02-28", "closed_month")]
+    ("cutover_date", "code"),
+    [
+        ("2026-03-18", "future_date"),
+        ("2026-03-17", "cutover_day_not_ended"),
+        ("2026-02-28", "closed_month"),
+    ],
 )
-def test_cutover_day_must_be_in_the_open_period(lender, cutover_date, code):
+def test_cutover_day_must_have_ended_in_the_open_period(lender, cutover_date, code):
     close_month(lender, "2026-02")
     content = join_lines(LOAN_HEADER, LOAN_ROW)
 
     response = upload_file(lender.admin, "loans", content, cutoverDate=cutover_date)
 
     assert response.json()["fieldErrors"] == {"cutoverDate": code}
+
+
+def test_cutover_day_is_yesterday_by_default(lender):
+    response = upload_file(lender.admin, "loans", join_lines(LOAN_HEADER, LOAN_ROW))
+
+    assert response.json()["cutoverDate"] == "2026-03-16"
 
 
 def test_books_are_in_order_after_an_import_of_several_batches(lender, monkeypatch):

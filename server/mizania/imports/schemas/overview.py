@@ -12,7 +12,9 @@ class ImportQuery(ApiModel):
 
 
 class LoanImportQuery(ImportQuery):
-    cutover_date: DateInput = Field(description="The file's figures are as at the end of this day")
+    cutover_date: DateInput | None = Field(
+        default=None, description="The file's figures are as at its end; yesterday by default"
+    )
 
 
 class ImportProgress(ApiModel):

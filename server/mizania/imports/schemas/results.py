@@ -133,4 +133,5 @@ class LoanImportTotals(ApiModel):
 
 
 class LoanImportResult(ImportResult):
+    cutover_date: datetime.date
     totals: LoanImportTotals

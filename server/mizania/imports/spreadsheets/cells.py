@@ -46,7 +46,7 @@ def get_cell_text(cell: Cell) -> str:
     """Return `cell` on one line, with single spaces. A whole number has no decimals."""
     if isinstance(cell, float) and cell.is_integer():
         return str(int(cell))
-    text = unicodedata.normalize("NFC", _INVISIBLE.sub("", str(cell)))
+    text = unicodedata.normalize("NFKC", _INVISIBLE.sub("", str(cell)))
     text = _WHITESPACE.sub(" ", text).strip()
     forced_text = _FORCED_TEXT.fullmatch(text)
     return forced_text[1] or forced_text[2] if forced_text else text

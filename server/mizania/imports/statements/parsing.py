@@ -70,7 +70,7 @@ def parse_statement(table: Table) -> Statement:
     first_by_key: dict[tuple[str, StatementRowKind], Transaction] = {}
     for row in table.read_rows():
         status = row.read_required(Field.STATUS, cells.parse_text)
-        if status and status.casefold() != "completed":
+        if status and not status.casefold().startswith("completed"):
             not_completed_count += 1
         elif transaction := _parse_transaction(row):
             first = first_by_key.setdefault((transaction.receipt_no, transaction.kind), transaction)

@@ -10,10 +10,10 @@ from sqlalchemy.orm import Session
 from mizania.core.actor import Actor
 from mizania.core.clock import to_local_date
 from mizania.core.scope import build_scope_filter
+from mizania.imports.cutover import find_cutover_date
 from mizania.imports.errors import NoRowsError, OtherPaybillError
 from mizania.imports.layouts import STATEMENT_COLUMNS
 from mizania.imports.models import ImportKind, StatementRow, StatementRowKind
-from mizania.imports.opening_balances import find_cutover_date
 from mizania.imports.runs import ImportFile, lock_imports, record_import, split_into_batches
 from mizania.imports.schemas.statements import (
     BalanceComparison,

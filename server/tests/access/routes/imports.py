@@ -62,7 +62,7 @@ def import_clients(lender, user):
 @protected_route("POST /imports/loans", roles=[ADMIN], scope=Scope.CALLER)
 def import_loans(lender, user):
     files = {"file": ("loans.csv", join_lines(LOAN_HEADER, LOAN_ROW))}
-    return Sample(params={"cutoverDate": "2026-02-10"}, files=files)
+    return Sample(files=files)
 
 
 @protected_route(

@@ -3,15 +3,10 @@ import type { Schemas } from '@/api/types';
 import { formatCount, formatMoney, isZero } from '@/lib/money';
 import { Card, Divider, Headline, KeyValue } from '@/ui';
 
-interface LoanTotalsProps {
-  result: Schemas['LoanImportResult'];
-  cutoverDate: string;
-}
-
 /** The figures to compare with the totals of the lender's own spreadsheet. */
-export function LoanTotals({ result, cutoverDate }: LoanTotalsProps) {
+export function LoanTotals({ result }: { result: Schemas['LoanImportResult'] }) {
   const { t } = useTranslation();
-  const { totals, acceptedCount, skippedCount } = result;
+  const { totals, acceptedCount, skippedCount, cutoverDate } = result;
   return (
     <>
       <Headline

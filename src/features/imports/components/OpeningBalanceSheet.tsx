@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/api/types';
-import { getToday } from '@/lib/dates';
+import { getToday, shiftDate } from '@/lib/dates';
 import { toAmountInput } from '@/lib/money';
 import { allowEmpty, nonNegativeAmountSchema, selectionSchema } from '@/lib/validation';
 import { AmountField, DateField, FormSheet, showToast, useZodForm } from '@/ui';
@@ -28,6 +28,7 @@ export function OpeningBalanceSheet({ branch, cutoverDate, onClose }: OpeningBal
   const { t } = useTranslation();
   const mutation = useSetOpeningBalance();
   const { balance } = branch;
+  const yesterday = shiftDate(getToday(), -1);
   const form = useZodForm(schema, {
     date: balance?.date ?? cutoverDate ?? '',
     cash: toAmountInput(balance?.cash ?? ''),
@@ -50,7 +51,7 @@ export function OpeningBalanceSheet({ branch, cutoverDate, onClose }: OpeningBal
       onSubmit={saveBalance}
       onClose={onClose}
     >
-      <DateField control={form.control} name="date" label={t('imports.cutover')} max={getToday()} />
+      <DateField control={form.control} name="date" label={t('imports.cutover')} max={yesterday} initialDate={yesterday} />
       {cashAccounts.map(account => (
         <AmountField
           key={account}

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { formatDate, getToday } from '@/lib/dates';
+import { formatDate, getToday, shiftDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { selectionSchema } from '@/lib/validation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { Card, DateField, KeyValue, Notice, useZodForm } from '@/ui';
+import { Card, DateField, KeyValue, useZodForm } from '@/ui';
 import { ColumnGuide } from '../components/ColumnGuide';
 import { ImportFlowScreen } from '../components/ImportFlowScreen';
 import { LoanTotals } from '../components/LoanTotals';
@@ -19,6 +19,7 @@ export function LoanImportScreen() {
   // No default, because a wrong day changes every penalty and cannot be corrected afterwards.
   const { control, handleSubmit } = useZodForm(schema, { cutoverDate: '' });
   const cutoverDate = useWatch({ control, name: 'cutoverDate' });
+  const yesterday = shiftDate(getToday(), -1);
   const flow = useImportFlow('/imports/loans', { cutoverDate });
   return (
     <ImportFlowScreen
@@ -29,7 +30,7 @@ export function LoanImportScreen() {
         label: t('imports.loans.next'),
         onPress: () => navigation.replace('OpeningBalances'),
       }}
-      renderSummary={result => <LoanTotals result={result} cutoverDate={cutoverDate} />}
+      renderSummary={result => <LoanTotals result={result} />}
       renderConfirmation={({ totals }) => (
         <Card isInset>
           <KeyValue label={t('imports.cutover')} value={formatDate(cutoverDate)} />
@@ -46,11 +47,9 @@ export function LoanImportScreen() {
         name="cutoverDate"
         label={t('imports.cutover')}
         hint={t('imports.loans.cutoverHint')}
-        max={getToday()}
+        max={yesterday}
+        initialDate={yesterday}
       />
-      {cutoverDate === getToday() && (
-        <Notice tone="warning" message={t('imports.loans.cutoverToday')} />
-      )}
       <ColumnGuide kind="loans" />
     </ImportFlowScreen>
   );
