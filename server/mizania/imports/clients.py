@@ -1,9 +1,9 @@
 """Imports clients with their credit limits. It only adds: a known client is left as they are."""
 
 from collections.abc import Sequence
-from dataclasses import asdict, dataclass
 from datetime import date
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -36,8 +36,7 @@ from mizania.institutions.models import Branch
 from mizania.loans.models import Loan
 
 
-@dataclass(frozen=True, slots=True)
-class ClientValues:
+class ClientValues(NamedTuple):
     branch_id: UUID
     full_name: str
     national_id: str
@@ -145,7 +144,7 @@ def _store_clients(session: Session, actor: Actor, new_clients: Sequence[ClientV
     owner = {"institution_id": actor.institution_id, "created_by": actor.user_id}
     with report_progress(session, actor, len(new_clients)) as progress:
         for batch in split_into_batches(new_clients):
-            clients = [Client(**owner, **asdict(values)) for values in batch]
+            clients = [Client(**owner, **values._asdict()) for values in batch]
             # An officer can add one of these clients while the import runs.
             with raise_on_duplicate(DuplicateNationalIdError()):
                 create_records(session, actor, clients, action="client.imported")

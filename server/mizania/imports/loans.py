@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import date, timedelta
 
+from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from mizania.audit.recording import create_records
@@ -11,6 +12,7 @@ from mizania.core.actor import Actor
 from mizania.core.clock import get_start_of_day
 from mizania.core.database import raise_on_duplicate
 from mizania.core.errors import ConflictError
+from mizania.core.models import generate_id
 from mizania.core.money import ZERO
 from mizania.core.scope import select_in_scope
 from mizania.imports.cutover import check_cutover_date
@@ -28,9 +30,10 @@ from mizania.imports.runs import (
 from mizania.imports.schemas.results import LoanImportResult, LoanImportTotals
 from mizania.imports.spreadsheets.table import Table
 from mizania.ledger.periods import OpenPeriod, get_open_period
-from mizania.loans.application import build_loan
-from mizania.loans.models import Loan
-from mizania.loans.position import LoanPosition, LoanState
+from mizania.loans.application import LoanQuote, build_loan
+from mizania.loans.differences import get_installment_values, get_loan_values
+from mizania.loans.models import Installment, Loan
+from mizania.loans.position import InstallmentPosition, LoanPosition, LoanState
 from mizania.loans.recompute import recompute_loans
 
 
@@ -84,18 +87,30 @@ def _add_to_totals(totals: LoanImportTotals, loan: RunningLoan, position: LoanPo
 def _store_loans(
     session: Session, actor: Actor, period: OpenPeriod, batch: Sequence[RunningLoan]
 ) -> None:
+    """Insert each loan with today's figures, which leaves `recompute_loans` only the posting."""
     client_ids = {running.figures.client_id for running in batch}
     clients = session.scalars(select_in_scope(actor, Client).where(Client.id.in_(client_ids)))
     clients_by_id = {client.id: client for client in clients}
-    loans = [_build_loan(actor, clients_by_id[item.figures.client_id], item) for item in batch]
+    loans = []
+    installment_rows = []
+    for running in batch:
+        quote = running.build_quote()
+        position = running.compute_position(quote, period.today)
+        loan = _build_loan(actor, clients_by_id[running.figures.client_id], running, quote)
+        for name, value in {**get_loan_values(position), "replayed_on": period.today}.items():
+            setattr(loan, name, value)
+        loans.append(loan)
+        installment_rows += [_build_installment_row(loan, item) for item in position.installments]
     with raise_on_duplicate(ConflictError("an accountNo was issued while the import ran")):
         create_records(session, actor, loans, action="loan.imported")
+    session.connection().execute(insert(Installment), installment_rows)
     recompute_loans(session, actor, period, loans)
 
 
-def _build_loan(actor: Actor, client: Client, running: RunningLoan) -> Loan:
-    quote, figures = running.build_quote(), running.figures
+def _build_loan(actor: Actor, client: Client, running: RunningLoan, quote: LoanQuote) -> Loan:
+    figures = running.figures
     loan = build_loan(client, quote, account_no=running.account_no)
+    loan.id = generate_id()
     loan.purpose = running.purpose
     # Whatever fee was charged belongs to the lender's earlier books.
     loan.fee = loan.fee_pct = ZERO
@@ -104,6 +119,18 @@ def _build_loan(actor: Actor, client: Client, running: RunningLoan) -> Loan:
     loan.cutover_on = running.cutover_on
     loan.opening_paid = figures.opening_paid
     loan.opening_penalty = figures.opening_penalty
-    # Set here so that `recompute_loans` logs and announces no change of state.
-    loan.state = running.compute_position(quote, actor.today).state
     return loan
+
+
+def _build_installment_row(loan: Loan, position: InstallmentPosition) -> dict[str, object]:
+    scheduled = position.scheduled
+    return {
+        "institution_id": loan.institution_id,
+        "loan_id": loan.id,
+        "no": scheduled.no,
+        "due_date": scheduled.due_date,
+        "principal_due": scheduled.principal_due,
+        "interest_due": scheduled.interest_due,
+        "remaining_principal": scheduled.remaining_principal,
+        **get_installment_values(position),
+    }

@@ -95,6 +95,10 @@ def apply_for_loan(
         product, principal=principal, term_count=term_count, disbursed_on=actor.today
     )
     loan = build_loan(client, quote, account_no=generate_account_no(session, actor))
+    loan.installments = [
+        Installment(institution_id=client.institution_id, **asdict(scheduled))
+        for scheduled in quote.installments
+    ]
     loan.purpose = purpose
     loan.applied_by = actor.user_id
     create_record(session, actor, loan, action="loan.applied")
@@ -103,7 +107,7 @@ def apply_for_loan(
 
 
 def build_loan(client: Client, quote: LoanQuote, *, account_no: str) -> Loan:
-    """Return an unsaved pending loan that holds its own copy of the product's terms."""
+    """Return an unsaved pending loan, with a copy of the product's terms and no installments."""
     product = quote.product
     return Loan(
         institution_id=client.institution_id,
@@ -126,10 +130,6 @@ def build_loan(client: Client, quote: LoanQuote, *, account_no: str) -> Loan:
         penalty_pct_per_day=product.penalty_pct_per_day,
         penalty_cap_pct=product.penalty_cap_pct,
         grace_days=product.grace_days,
-        installments=[
-            Installment(institution_id=client.institution_id, **asdict(scheduled))
-            for scheduled in quote.installments
-        ],
     )
 
 

@@ -68,25 +68,22 @@ export function useUploadImport<Route extends ImportRoute>(
   return { mutation, uploadedRatio };
 }
 
-function useShareDownload(file: RemoteFile) {
+/** Rejects on failure, so that the confirmation sheet shows the error. */
+export function useShareAllRecords() {
   const device = useDevice();
   return useMutation({
-    mutationFn: async () => device.shareFile(await downloadFile(device, file)),
+    mutationFn: async () => {
+      const name = `mizania-${getToday()}.zip`;
+      const file = { path: buildPath('/export'), name, mimeType: 'application/zip' };
+      await device.shareFile(await downloadFile(device, file));
+    },
   });
 }
 
-export function useShareTemplate(kind: 'clients' | 'loans') {
-  return useShareDownload({
+export function getTemplateFile(kind: 'clients' | 'loans'): RemoteFile {
+  return {
     path: buildPath('/imports/{kind}/template', { path: { kind } }),
     name: `${kind}-template.csv`,
     mimeType: 'text/csv',
-  });
-}
-
-export function useShareAllRecords() {
-  return useShareDownload({
-    path: buildPath('/export'),
-    name: `mizania-${getToday()}.zip`,
-    mimeType: 'application/zip',
-  });
+  };
 }

@@ -1,18 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Badge,
-  Button,
-  Card,
-  Column,
-  IconTile,
-  MenuRow,
-  Row,
-  RowGroup,
-  Section,
-  showErrorToast,
-  Text,
-} from '@/ui';
-import { useShareTemplate } from '../api';
+import { useShareFile } from '@/features/files/useShareFile';
+import { Badge, Button, Card, Column, IconTile, MenuRow, Row, RowGroup, Section, Text } from '@/ui';
+import { getTemplateFile } from '../api';
 
 const fieldsByKind = {
   clients: {
@@ -36,7 +25,7 @@ const fieldsByKind = {
 /** What the file must hold, with a template to fill in. */
 export function ColumnGuide({ kind }: { kind: keyof typeof fieldsByKind }) {
   const { t } = useTranslation();
-  const template = useShareTemplate(kind);
+  const { shareFile, isDownloading } = useShareFile();
   const { required, optional } = fieldsByKind[kind];
   const optionalFields = new Set<string>(optional);
   return (
@@ -55,8 +44,8 @@ export function ColumnGuide({ kind }: { kind: keyof typeof fieldsByKind }) {
           variant="tinted"
           icon="tray-arrow-down"
           label={t('imports.guide.template')}
-          isLoading={template.isPending}
-          onPress={() => template.mutate(undefined, { onError: showErrorToast })}
+          isLoading={isDownloading}
+          onPress={() => shareFile(getTemplateFile(kind))}
         />
       </Card>
       <Section title={t('imports.guide.columns')}>

@@ -51,7 +51,13 @@ export function OpeningBalanceSheet({ branch, cutoverDate, onClose }: OpeningBal
       onSubmit={saveBalance}
       onClose={onClose}
     >
-      <DateField control={form.control} name="date" label={t('imports.cutover')} max={yesterday} initialDate={yesterday} />
+      <DateField
+        control={form.control}
+        name="date"
+        label={t('imports.cutover')}
+        max={yesterday}
+        initialDate={yesterday}
+      />
       {cashAccounts.map(account => (
         <AmountField
           key={account}
