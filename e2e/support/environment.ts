@@ -20,9 +20,12 @@ export const serverEnvironment = {
   SEED_DEMO_DATA: 'true',
 };
 
+/** The headless shell needs half the CPU time of the full browser, but it draws no PDF. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 export function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map(name => path.join(directory, name)),
+  const candidates = CHROMIUM_NAMES.flatMap(name =>
+    process.env.PATH.split(path.delimiter).map(directory => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
