@@ -59,7 +59,7 @@ captureScenes('finance', [
   { name: 'manual-entry', isStatic: true, open: openRoute('ManualEntryForm') },
   { name: 'months', open: openRoute('Months') },
   { name: 'month-close', isStatic: true, open: openRoute('Months', /^Close /) },
-  { name: 'month-reopen', isStatic: true, open: openRoute('Months', 'Reopen') },
+  { name: 'month-reopen', isStatic: true, open: openRoute('Months', /^Reopen /) },
   { name: 'check', isStatic: true, open: openRoute('BookCheck') },
   {
     name: 'check-result',

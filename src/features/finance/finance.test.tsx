@@ -69,6 +69,19 @@ test('the expense form offers only active categories', async () => {
   expect(screen.queryByText('Postage')).toBeNull();
 });
 
+test('a transfer goes to the sending branch unless another is chosen', async () => {
+  server.addRecords('/branches', [
+    buildRecord('BranchSummary', { name: 'Thika' }),
+    buildRecord('BranchSummary', { name: 'Nakuru' }),
+  ]);
+  const { user } = renderScreen('TransferForm');
+  const [sendingBranch, receivingBranch] = await screen.findAllByRole('radio', { name: 'Nakuru' });
+
+  await user.press(sendingBranch);
+
+  expect(receivingBranch).toBeChecked();
+});
+
 test('a failed check names the record that differs', async () => {
   const difference = buildRecord('BookDifference', {
     label: 'LN10017',

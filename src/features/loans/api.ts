@@ -41,12 +41,11 @@ export function useLoan(loanId: string) {
 
 /** Has data only while the loan itself cannot be loaded and its summary is saved on the phone. */
 export function useSavedLoan(loanId: string) {
-  const { error, refetch } = useLoan(loanId);
+  const { error } = useLoan(loanId);
   const query: QueryState<Schemas['LoanSummary']> = {
     data: undefined,
     dataUpdatedAt: 0,
     error,
-    refetch,
   };
   return useSavedRecord(query, ({ loans }) => loans?.find(({ id }) => id === loanId));
 }

@@ -45,6 +45,8 @@ export function Headline(props: HeadlineProps & HeadlineValue) {
         </Row>
         <Text
           isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
           variant={value.length > MAX_DISPLAY_LENGTH ? 'largeTitle' : 'display'}
           color="onPrimary"
         >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { isConnectionError } from '@/api/ApiError';
+import { refreshQueries } from '@/api/queryClient';
 import { ErrorState } from './EmptyState';
 import { useReportSavedAt } from './savedAt';
 import { Skeleton } from './Skeleton';
@@ -9,7 +10,6 @@ export interface QueryState<Data> {
   data: Data | undefined;
   dataUpdatedAt: number;
   error: unknown;
-  refetch: () => unknown;
 }
 
 /** Saved data stays on screen without a connection, but not after the server refuses it. */
@@ -31,7 +31,7 @@ export function QueryView<Data>({ query, skeletonRowCount, children }: QueryView
     return children(data);
   }
   return query.error ? (
-    <ErrorState error={query.error} onRetry={() => query.refetch()} />
+    <ErrorState error={query.error} onRetry={refreshQueries} />
   ) : (
     <Skeleton rowCount={skeletonRowCount} />
   );

@@ -14,6 +14,7 @@ import {
   RowGroup,
   Screen,
   ScrollBody,
+  Section,
 } from '@/ui';
 import { useAccountingMonths } from '../api';
 import { CloseMonthSheet, ReopenMonthSheet } from '../components/MonthSheets';
@@ -50,33 +51,36 @@ export function MonthsScreen() {
         <Notice tone="muted" message={t('finance.months.hint')} />
         <QueryView query={query}>
           {() => (
-            <RowGroup>
-              {months.map(item => (
-                <MenuRow
-                  key={item.month}
-                  {...appearanceByState[item.state]}
-                  label={formatMonth(item.month)}
-                  accessory={
-                    <Badge
-                      tone={appearanceByState[item.state].tone}
-                      label={t(`finance.months.states.${item.state}`)}
-                    />
-                  }
-                  onPress={() => openMonth(item)}
-                />
-              ))}
-            </RowGroup>
+            <Section
+              title={t('finance.months.list')}
+              action={
+                reopenableMonth && {
+                  label: t('finance.months.reopen', { month: reopenableMonth.month }),
+                  onPress: () => setMonthToReopen(reopenableMonth),
+                }
+              }
+            >
+              <RowGroup>
+                {months.map(item => (
+                  <MenuRow
+                    key={item.month}
+                    {...appearanceByState[item.state]}
+                    label={formatMonth(item.month)}
+                    accessory={
+                      <Badge
+                        tone={appearanceByState[item.state].tone}
+                        label={t(`finance.months.states.${item.state}`)}
+                      />
+                    }
+                    onPress={() => openMonth(item)}
+                  />
+                ))}
+              </RowGroup>
+            </Section>
           )}
         </QueryView>
       </ScrollBody>
       <FloatingActions>
-        {reopenableMonth && (
-          <Button
-            variant="secondary"
-            label={t('finance.months.reopen')}
-            onPress={() => setMonthToReopen(reopenableMonth)}
-          />
-        )}
         {newestOpenMonth && (
           <Button
             icon="lock-outline"

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -39,7 +40,14 @@ export function TransferFormScreen() {
     toAccount: '',
     note: '',
   });
-  const { control } = form;
+  const { control, getValues, setValue } = form;
+  const branchId = useWatch({ control, name: 'branchId' });
+  // Most transfers stay within one branch.
+  useEffect(() => {
+    if (!getValues('toBranchId')) {
+      setValue('toBranchId', branchId);
+    }
+  }, [branchId, getValues, setValue]);
 
   async function saveTransfer(body: z.output<typeof schema>) {
     const { amount } = await recordTransfer.mutateAsync({ body });

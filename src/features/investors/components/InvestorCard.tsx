@@ -19,6 +19,9 @@ export function InvestorCard({ investor }: { investor: Schemas['InvestorSummary'
         </Column>
       </Row>
       <Column gap="xs">
+        <Text variant="secondary" color="muted">
+          {t('investors.capital')}
+        </Text>
         <Money amount={investor.capital} variant="display" />
         <ProgressBar label={share} ratio={computeRatio(investor.sharePct, '100')} />
         <Text variant="secondary" color="muted">

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '@/api/currentUser';
 import type { Schemas } from '@/api/types';
 import { StoredFileRow } from '@/features/files/components/StoredFileRow';
 import type { RouteProps } from '@/navigation/types';
@@ -69,6 +70,8 @@ export function TicketScreen({ route }: RouteProps<'Ticket'>) {
 
 function TicketThread({ ticket }: { ticket: Schemas['TicketDetail'] }) {
   const { t } = useTranslation();
+  const isOwn = ticket.userId === useCurrentUser().id;
+
   return (
     <>
       <Column gap="sm" align="flex-start">
@@ -86,8 +89,11 @@ function TicketThread({ ticket }: { ticket: Schemas['TicketDetail'] }) {
       {ticket.replies.map(reply => (
         <MessageBubble key={reply.id} message={reply} />
       ))}
-      {ticket.status !== 'answered' && (
-        <Notice tone="muted" message={t(`support.statusNotices.${ticket.status}`)} />
+      {ticket.status === 'open' && isOwn && (
+        <Notice tone="muted" message={t('support.statusNotices.open')} />
+      )}
+      {ticket.status === 'closed' && (
+        <Notice tone="muted" message={t('support.statusNotices.closed')} />
       )}
     </>
   );
