@@ -7,22 +7,33 @@ route walk's samples, and so reach the services and the database.
 import json
 import random
 from copy import deepcopy
-from urllib.parse import quote, urlencode
+from urllib.parse import quote, urlencode, urlsplit
 
 import pytest
 from fastapi.testclient import TestClient
 from pydantic_core import to_jsonable_python
 
+from dev.fake_sms_gateway import DELIVERY_TOKEN
 from dev.integrations import create_dev_integrations
 from mizania.api import create_app
 from tests.access.rules import PROTECTED_ROUTES
 from tests.access.test_route_walk import get_user
 from tests.faults.form import FORM
-from tests.faults.hostile_values import list_hostile_values
+from tests.faults.hostile_values import TEXTS, list_hostile_values
 from tests.support.accounts import build_institution_body, generate_email
 from tests.support.lender import Lender
+from tests.support.paybill import (
+    build_body,
+    get_confirmation_path,
+    list_held_receipts,
+    list_payments,
+    post_confirmation,
+)
 
 pytestmark = pytest.mark.faults
+
+JSON_HEADERS = {"Content-Type": "application/json"}
+FORM_HEADERS = {"Content-Type": "application/x-www-form-urlencoded"}
 
 
 @pytest.fixture(scope="module")
@@ -106,8 +117,7 @@ def send_parts(send_request, operation, parts):
     url = f"{path.format(**segments)}?{query}"
     if parts["json"] is None:
         return send_request(method, url, data=parts["data"], files=parts["files"])
-    headers = {"Content-Type": "application/json"}
-    return send_request(method, url, content=json.dumps(parts["json"]), headers=headers)
+    return send_request(method, url, content=json.dumps(parts["json"]), headers=JSON_HEADERS)
 
 
 @pytest.mark.parametrize("route", PROTECTED_ROUTES, ids=lambda route: route.operation)
@@ -137,8 +147,37 @@ def test_public_route_never_answers_5xx(path, http):
     for (_, name), value in list_variants(http.app.openapi(), f"POST {path}", body):
         content = json.dumps(body | {"email": generate_email(), name: value})
         phone = TestClient(http.app, raise_server_exceptions=False, client=(generate_email(), 1))
-        response = phone.post(path, content=content, headers={"Content-Type": "application/json"})
+        response = phone.post(path, content=content, headers=JSON_HEADERS)
         if response.is_server_error:
             failures.append((name, ascii(value)[:100]))
 
     assert failures == []
+
+
+@pytest.mark.parametrize("value", TEXTS, ids=lambda value: ascii(value)[:20])
+class TestProviderCallbacks:
+    def test_ussd_never_answers_5xx(self, http, lender, value):
+        url = lender.admin.put("/settings/ussd", json={"enabled": True}).json()["callbackUrl"]
+        # Two clients with one phone, so that the menu asks for a national ID.
+        phone = lender.create_client(phone=lender.create_client().phone).phone
+
+        for form in ({"phoneNumber": value}, {"phoneNumber": phone, "text": value}):
+            content = urlencode(form, errors="surrogatepass")
+            response = http.post(urlsplit(url).path, content=content, headers=FORM_HEADERS)
+            assert not response.is_server_error, form
+
+    def test_delivery_report_never_answers_5xx(self, http, value):
+        content = json.dumps({"id": value, "status": "Failed", "failureReason": value})
+
+        response = http.post(
+            f"/sms/delivery/{DELIVERY_TOKEN}", content=content, headers=JSON_HEADERS
+        )
+
+        assert not response.is_server_error
+
+    def test_receipt_is_stored_or_held(self, http, lender, value):
+        content = json.dumps(build_body(value, MSISDN=value, FirstName=value))
+
+        post_confirmation(http, get_confirmation_path(lender), content=content)
+
+        assert len(list_payments(lender) + list_held_receipts(lender)) == 1

@@ -49,6 +49,7 @@ TABLES_BY_ID_NAME = {
     "owner_id": "clients",
     "payment_id": "payments",
     "product_id": "loan_products",
+    "row_id": "statement_rows",
     "run_id": "payroll_runs",
     "target_loan_id": "loans",
     "template_id": "sms_templates",
