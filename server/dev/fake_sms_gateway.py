@@ -70,7 +70,9 @@ class FakeSmsGateway:
         return provider_id
 
     def parse_delivery_report(self, fields: Mapping[str, object]) -> DeliveryReport:
-        provider_id, status = str(fields.get("id")), str(fields.get("status"))
+        provider_id, status = (
+            "".join(filter(str.isprintable, str(fields.get(name)))) for name in ("id", "status")
+        )
         if status == "Success":
             return DeliveryReport(provider_id, is_delivered=True)
         return DeliveryReport(provider_id, is_delivered=False, failure_detail=status)

@@ -38,7 +38,9 @@ def get_account_activity(
     debit, credit = _sum_sides(session, actor, account, query)
     opening = ZERO
     if query.from_date:
-        earlier = LedgerFilter(to_date=query.from_date - timedelta(1), branch_id=query.branch_id)
+        # A copy skips validation, which would refuse the day before the earliest accepted date.
+        previous_day = query.from_date - timedelta(days=1)
+        earlier = query.model_copy(update={"from_date": None, "to_date": previous_day})
         earlier_debit, earlier_credit = _sum_sides(session, actor, account, earlier)
         opening = earlier_debit - earlier_credit
     return AccountActivity(

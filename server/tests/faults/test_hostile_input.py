@@ -7,15 +7,16 @@ route walk's samples, and so reach the services and the database.
 import json
 import random
 from copy import deepcopy
+from dataclasses import replace
 from urllib.parse import quote, urlencode, urlsplit
 
 import pytest
 from fastapi.testclient import TestClient
 from pydantic_core import to_jsonable_python
 
-from dev.fake_sms_gateway import DELIVERY_TOKEN
 from dev.integrations import create_dev_integrations
 from mizania.api import create_app
+from mizania.messaging.http_gateway import HttpGatewaySettings, HttpSmsGateway
 from tests.access.rules import PROTECTED_ROUTES
 from tests.access.test_route_walk import get_user
 from tests.faults.form import FORM
@@ -32,6 +33,7 @@ from tests.support.paybill import (
 
 pytestmark = pytest.mark.faults
 
+DELIVERY_TOKEN = "0123456789abcdef0123456789abcdef"
 JSON_HEADERS = {"Content-Type": "application/json"}
 FORM_HEADERS = {"Content-Type": "application/x-www-form-urlencoded"}
 
@@ -39,7 +41,9 @@ FORM_HEADERS = {"Content-Type": "application/x-www-form-urlencoded"}
 @pytest.fixture(scope="module")
 def http(settings):
     """Has a mailer and an SMS gateway, and reports an unhandled exception as a 500."""
-    app = create_app(settings, create_dev_integrations(settings))
+    # The production gateway reads the delivery reports. With no worker, it sends nothing.
+    gateway = HttpSmsGateway(HttpGatewaySettings(url=None, delivery_token=DELIVERY_TOKEN))
+    app = create_app(settings, replace(create_dev_integrations(settings), sms_gateway=gateway))
     with TestClient(app, raise_server_exceptions=False) as client:
         yield client
 
@@ -167,7 +171,7 @@ class TestProviderCallbacks:
             assert not response.is_server_error, form
 
     def test_delivery_report_never_answers_5xx(self, http, value):
-        content = json.dumps({"id": value, "status": "Failed", "failureReason": value})
+        content = json.dumps({"id": value, "status": "failed"})
 
         response = http.post(
             f"/sms/delivery/{DELIVERY_TOKEN}", content=content, headers=JSON_HEADERS

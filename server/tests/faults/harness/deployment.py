@@ -13,10 +13,10 @@ from fastapi.testclient import TestClient
 from sqlalchemy import text
 
 from dev.databases import create_database_if_absent, replace_database_name
+from dev.integrations import create_dev_integrations
 from mizania.api import create_app
 from mizania.core.migrations import upgrade_database
 from mizania.core.settings import Settings
-from mizania.integrations import Integrations
 from tests.faults.harness.processes import (
     HOST,
     TIMEOUT_SECONDS,
@@ -66,7 +66,7 @@ class Deployment(ExitStack):
             **self.smtp_provider.environment,
         }
         # Builds and reads test data. Its lifespan never runs, so it matches no receipt.
-        self._builder_app = create_app(self.settings, Integrations())
+        self._builder_app = create_app(self.settings, create_dev_integrations(self.settings))
         self.session_factory = self._builder_app.state.session_factory
         self.callback(self._builder_app.state.engine.dispose)
 
