@@ -6,6 +6,7 @@ route walk's samples, and so reach the services and the database.
 
 import json
 import random
+import re
 from copy import deepcopy
 from dataclasses import replace
 from urllib.parse import quote, urlencode, urlsplit
@@ -33,6 +34,7 @@ from tests.support.paybill import (
 
 pytestmark = pytest.mark.faults
 
+ROUTES = [route for route in PROTECTED_ROUTES if re.search(FORM.path_pattern, route.operation)]
 DELIVERY_TOKEN = "0123456789abcdef0123456789abcdef"
 JSON_HEADERS = {"Content-Type": "application/json"}
 FORM_HEADERS = {"Content-Type": "application/x-www-form-urlencoded"}
@@ -124,7 +126,7 @@ def send_parts(send_request, operation, parts):
     return send_request(method, url, content=json.dumps(parts["json"]), headers=JSON_HEADERS)
 
 
-@pytest.mark.parametrize("route", PROTECTED_ROUTES, ids=lambda route: route.operation)
+@pytest.mark.parametrize("route", ROUTES, ids=lambda route: route.operation)
 def test_signed_in_route_never_answers_5xx(route, http, clock):
     user, parts = build_request(route, http)
     failures = []

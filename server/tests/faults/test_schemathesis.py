@@ -31,7 +31,12 @@ ROUTES_BY_OPERATION = {route.operation: route for route in PROTECTED_ROUTES}
 config = schemathesis.Config.from_dict(
     {
         "seed": SEED,
-        "generation": {"max-examples": FORM.example_count, "no-shrink": True, "database": "none"},
+        "generation": {
+            "max-examples": FORM.example_count,
+            "no-shrink": True,
+            "database": "none",
+            "with-security-parameters": False,
+        },
         "phases": {
             phase: {"enabled": phase in FORM.schemathesis_phases}
             for phase in ("examples", "coverage", "fuzzing")
@@ -113,7 +118,7 @@ def get_callback_token(deployment, lender, path):
     return create_callback_token(deployment.settings, purpose, identity)
 
 
-@schema.parametrize()
+@schema.include(path_regex=FORM.path_pattern).parametrize()
 def test_operation_never_answers_5xx(case, shared_deployment, api, get_target):
     operation = case.operation.label
     target = get_target(operation)
