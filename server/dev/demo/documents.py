@@ -49,7 +49,7 @@ def seed_documents(demo: DemoContext) -> None:
 def _add_photo(demo: DemoContext, client: Client) -> None:
     actor = demo.actors[Role.ADMIN]
     values = ClientProfileInput.model_validate(client)
-    values.photo_path = _upload(demo, actor, "photo", draw_portrait(demo.random))
+    values.photo_path = _upload_file(demo, actor, "photo", draw_portrait(demo.random))
     update_client(demo.session, actor, client_id=client.id, values=values)
 
 
@@ -58,7 +58,9 @@ def _attach_institution_documents(demo: DemoContext) -> None:
     policy = ["A new client borrows at most KES 20,000.", "Every loan needs a second approver."]
     content = write_letter("Credit policy", policy)
     with time_machine.travel(datetime.combine(demo.opened_on, time(10), ZoneInfo(actor.timezone))):
-        _attach(demo, actor, OwnerType.INSTITUTION, actor.institution_id, "Credit policy", content)
+        _attach_file(
+            demo, actor, OwnerType.INSTITUTION, actor.institution_id, "Credit policy", content
+        )
 
 
 def _attach_contract(demo: DemoContext, employee: Employee) -> None:
@@ -66,26 +68,26 @@ def _attach_contract(demo: DemoContext, employee: Employee) -> None:
     terms = f"{employee.name} is employed as {employee.role} from {employee.start_date:%d %B %Y}."
     content = write_letter(name, [terms])
     with time_machine.travel(employee.created_at):
-        _attach(demo, demo.actors[Role.HR], OwnerType.EMPLOYEE, employee.id, name, content)
+        _attach_file(demo, demo.actors[Role.HR], OwnerType.EMPLOYEE, employee.id, name, content)
 
 
 def _attach_loan_documents(demo: DemoContext, loan: Loan) -> None:
     actor, client = demo.actors[Role.ADMIN], loan.client
     card = draw_card("SPECIMEN IDENTITY CARD", [client.full_name, f"No. {client.national_id}"])
-    _attach(demo, actor, OwnerType.CLIENT, client.id, "National ID", card)
+    _attach_file(demo, actor, OwnerType.CLIENT, client.id, "National ID", card)
     terms = [
         f"{client.full_name} borrows KES {loan.principal:,.0f} on account {loan.account_no}.",
         f"The borrower repays KES {loan.total_due:,.0f} in {loan.term_count} installments.",
     ]
     agreement = write_letter("Loan agreement", terms)
-    _attach(demo, actor, OwnerType.LOAN, loan.id, "Loan agreement", agreement)
+    _attach_file(demo, actor, OwnerType.LOAN, loan.id, "Loan agreement", agreement)
 
 
-def _upload(demo: DemoContext, actor: Actor, name: str, content: bytes) -> str:
+def _upload_file(demo: DemoContext, actor: Actor, name: str, content: bytes) -> str:
     return store_upload(demo.session, actor, demo.settings, name=name, content=content).path
 
 
-def _attach(
+def _attach_file(
     demo: DemoContext,
     actor: Actor,
     owner_type: OwnerType,
@@ -93,6 +95,6 @@ def _attach(
     name: str,
     content: bytes,
 ) -> None:
-    path = _upload(demo, actor, name, content)
+    path = _upload_file(demo, actor, name, content)
     values = DocumentInput(owner_type=owner_type, owner_id=owner_id, name=name, path=path)
     attach_document(demo.session, actor, values=values)

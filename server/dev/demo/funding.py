@@ -74,9 +74,9 @@ def _replenish_floats(demo: DemoContext, day: date) -> None:
                 continue
             amount = _compute_top_up(demo, branch, account, day, minimum)
             if amount > 0:
-                _transfer(demo, head_office_bank, (branch, account), amount, day, "Float")
+                _transfer_funds(demo, head_office_bank, (branch, account), amount, day, "Float")
             elif amount < 0:
-                _transfer(demo, (branch, account), head_office_bank, -amount, day, "Banking")
+                _transfer_funds(demo, (branch, account), head_office_bank, -amount, day, "Banking")
 
 
 def _compute_top_up(
@@ -99,7 +99,7 @@ def _compute_top_up(
     return math.ceil((minimum - lowest) / minimum) * minimum
 
 
-def _transfer(
+def _transfer_funds(
     demo: DemoContext,
     source: tuple[Branch, CashAccount],
     target: tuple[Branch, CashAccount],

@@ -62,9 +62,9 @@ class LendingSimulation:
         demo = self.demo
         for index, plans in enumerate(plan_client_loans(demo)):
             joined_on = plans[0].started_on if plans else demo.today - timedelta(days=index % 5)
-            self.schedule(joined_on, partial(self.onboard_client, index, plans), hour=8)
+            self.schedule_step(joined_on, partial(self.onboard_client, index, plans), hour=8)
         for age_days in range(1, (demo.today - demo.opened_on).days, RECEIPT_BATCH_DAYS):
-            self.schedule(demo.today - timedelta(days=age_days), self.post_receipts, hour=22)
+            self.schedule_step(demo.today - timedelta(days=age_days), self.post_receipts, hour=22)
         with time_machine.travel(self.now) as traveller:
             while self.steps:
                 time, _, run_step = heapq.heappop(self.steps)
@@ -73,7 +73,7 @@ class LendingSimulation:
         self.post_receipts(send_sms=True)
         self.review_arrears()
 
-    def schedule(self, day: date, step: Callable[[], object], *, hour: int) -> None:
+    def schedule_step(self, day: date, step: Callable[[], object], *, hour: int) -> None:
         """A step whose time has not come yet runs a moment ago."""
         time = get_start_of_day(day, self.admin.timezone) + timedelta(
             hours=hour, minutes=self.demo.random.randrange(60)
@@ -92,9 +92,13 @@ class LendingSimulation:
         set_credit_limit(self.session, self.manager, client_id=client.id, credit_limit=limit)
         source = MANUAL_SOURCES_BY_CLIENT_INDEX.get(index)
         for plan in plans:
-            self.schedule(plan.started_on, partial(self.apply, client, plan, source), hour=9)
+            self.schedule_step(
+                plan.started_on, partial(self.submit_application, client, plan, source), hour=9
+            )
 
-    def apply(self, client: Client, plan: LoanPlan, source: CashAccount | None) -> None:
+    def submit_application(
+        self, client: Client, plan: LoanPlan, source: CashAccount | None
+    ) -> None:
         loan = apply_for_loan(
             self.session,
             self.get_applicant(client.branch_id),
@@ -105,18 +109,22 @@ class LendingSimulation:
             purpose=PURPOSES_BY_OCCUPATION[client.occupation],
         )
         if plan.outcome is not LoanState.PENDING:
-            self.schedule(plan.started_on, partial(self.decide, loan, plan, source), hour=11)
+            self.schedule_step(
+                plan.started_on, partial(self.decide_application, loan, plan, source), hour=11
+            )
 
-    def decide(self, loan: Loan, plan: LoanPlan, source: CashAccount | None) -> None:
+    def decide_application(self, loan: Loan, plan: LoanPlan, source: CashAccount | None) -> None:
         if plan.outcome is LoanState.REJECTED:
             reason = "The business records do not support the installment."
             reject_loan(self.session, self.manager, loan_id=loan.id, reason=reason)
             return
         approve_loan(self.session, self.manager, loan_id=loan.id)
         if plan.outcome is not LoanState.APPROVED:
-            self.schedule(plan.started_on, partial(self.disburse, loan, plan, source), hour=14)
+            self.schedule_step(
+                plan.started_on, partial(self.start_loan, loan, plan, source), hour=14
+            )
 
-    def disburse(self, loan: Loan, plan: LoanPlan, source: CashAccount | None) -> None:
+    def start_loan(self, loan: Loan, plan: LoanPlan, source: CashAccount | None) -> None:
         method = CashAccount.BANK if plan.principal > 100_000 else CashAccount.MPESA
         reference = self.generate_receipt_no()
         disburse_loan(
@@ -132,12 +140,16 @@ class LendingSimulation:
                 amount += plan.overpayment
             paid_on = installment.due_date + timedelta(days=delay_days)
             hour = self.demo.random.randint(7, 18)
-            self.schedule(paid_on, partial(self.pay, loan, amount, source), hour=hour)
+            self.schedule_step(
+                paid_on, partial(self.submit_payment, loan, amount, source), hour=hour
+            )
         if plan.outcome is LoanState.WRITTEN_OFF:
             written_off_on = loan.installments[plan.paid_count].due_date + timedelta(days=120)
-            self.schedule(written_off_on, partial(self.write_off, loan), hour=15)
+            self.schedule_step(written_off_on, partial(self.write_off, loan), hour=15)
 
-    def pay(self, loan: Loan, amount: Decimal, manual_source: CashAccount | None) -> None:
+    def submit_payment(
+        self, loan: Loan, amount: Decimal, manual_source: CashAccount | None
+    ) -> None:
         if manual_source:
             record_payment(
                 self.session,
@@ -174,7 +186,9 @@ class LendingSimulation:
             reason=f"Loan {loan.account_no} was written off.",
         )
         recovered_on = self.manager.today + timedelta(days=12)
-        self.schedule(recovered_on, partial(self.pay, loan, Decimal(2_500), None), hour=12)
+        self.schedule_step(
+            recovered_on, partial(self.submit_payment, loan, Decimal(2_500), None), hour=12
+        )
 
     def review_arrears(self) -> None:
         """Bring every open loan up to today, and waive part of the largest penalty."""

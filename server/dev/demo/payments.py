@@ -36,7 +36,7 @@ def _seed_unmatched_receipts(demo: DemoContext, first: Loan, second: Loan, third
     _receive_from_client(demo, first, first.account_no.replace("LN", "LM"), "masked", age_hours=2)
     _receive_from_client(demo, second, "0" + second.client.phone[4:], "hashed", age_hours=20)
     _receive_from_client(demo, third, "mkopo", "plain", age_hours=27)
-    _receive(demo, "HSE B14", Decimal(8_500), "KEVIN", "2547 ***** 000", age_hours=52)
+    _ingest_receipt(demo, "HSE B14", Decimal(8_500), "KEVIN", "2547 ***** 000", age_hours=52)
 
 
 def _seed_corrections(demo: DemoContext, loan: Loan) -> None:
@@ -44,7 +44,9 @@ def _seed_corrections(demo: DemoContext, loan: Loan) -> None:
     reversed_payment = _receive_from_client(demo, loan, loan.account_no, "masked", age_hours=75)
     reason = "Safaricom reversed it at the payer's request."
     reverse_payment(demo.session, accountant, payment_id=reversed_payment.id, reason=reason)
-    stray = _receive(demo, "ADM 4471", Decimal(12_000), "LUCY", "2541 ***** 000", age_hours=98)
+    stray = _ingest_receipt(
+        demo, "ADM 4471", Decimal(12_000), "LUCY", "2541 ***** 000", age_hours=98
+    )
     reason = "School fees sent to the wrong Paybill number."
     refund_payment(
         demo.session, accountant, payment_id=stray.id, method=CashAccount.MPESA, reason=reason
@@ -70,10 +72,12 @@ def _receive_from_client(
 ) -> Payment:
     name = loan.client.full_name.upper()
     phone = format_msisdn(loan.client.phone, phone_form)
-    return _receive(demo, account_ref, loan.next_due_amount, name, phone, age_hours=age_hours)
+    return _ingest_receipt(
+        demo, account_ref, loan.next_due_amount, name, phone, age_hours=age_hours
+    )
 
 
-def _receive(
+def _ingest_receipt(
     demo: DemoContext, account_ref: str, amount: Decimal, name: str, phone: str, *, age_hours: int
 ) -> Payment:
     system = create_system_actor(get_institution(demo.session, demo.actors[Role.ADMIN]))

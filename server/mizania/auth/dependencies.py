@@ -47,4 +47,16 @@ def require_permission(*permissions: Permission) -> Any:
 
 
 SignedInActor = Annotated[Actor, require_permission()]
+ClientManager = Annotated[Actor, require_permission(Permission.MANAGE_CLIENTS)]
+CreditController = Annotated[Actor, require_permission(Permission.CONTROL_CREDIT)]
+LoanViewer = Annotated[Actor, require_permission(Permission.VIEW_LOANS)]
+Applicant = Annotated[Actor, require_permission(Permission.APPLY_FOR_LOANS)]
+Approver = Annotated[Actor, require_permission(Permission.DECIDE_LOANS)]
+Collector = Annotated[Actor, require_permission(Permission.FOLLOW_UP_LOANS)]
+PaymentManager = Annotated[Actor, require_permission(Permission.MANAGE_PAYMENTS)]
+SmsSender = Annotated[Actor, require_permission(Permission.SEND_SMS)]
+BulkSmsSender = Annotated[Actor, require_permission(Permission.SEND_BULK_SMS)]
+Accountant = Annotated[Actor, require_permission(Permission.MANAGE_FINANCE)]
+ReportViewer = Annotated[Actor, require_permission(Permission.VIEW_REPORTS)]
+HrOfficer = Annotated[Actor, require_permission(Permission.MANAGE_HR)]
 Administrator = Annotated[Actor, require_permission(Permission.ADMINISTER)]

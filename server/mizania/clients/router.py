@@ -3,8 +3,7 @@ from uuid import UUID
 
 from fastapi import Query
 
-from mizania.auth.dependencies import require_permission
-from mizania.auth.permissions import Permission
+from mizania.auth.dependencies import ClientManager, CreditController
 from mizania.clients import queries, service
 from mizania.clients.models import Client
 from mizania.clients.schemas import (
@@ -16,14 +15,10 @@ from mizania.clients.schemas import (
     ClientStatusInput,
     CreditLimitInput,
 )
-from mizania.core.actor import Actor
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.core.scope import get_in_scope
 
 router = create_router("clients")
-
-ClientManager = Annotated[Actor, require_permission(Permission.MANAGE_CLIENTS)]
-CreditController = Annotated[Actor, require_permission(Permission.CONTROL_CREDIT)]
 
 
 @router.get("/clients/counts")

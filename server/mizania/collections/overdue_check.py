@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from mizania.core.actor import Actor
-from mizania.core.scope import build_scope_filter, lock_rows, select_in_scope
+from mizania.core.scope import build_scope_filter, lock_all_in_scope
 from mizania.ledger.periods import get_open_period
 from mizania.loans.models import Loan
 from mizania.loans.position import OPEN_STATES, LoanState
@@ -31,9 +31,7 @@ def list_loans_to_replay(session: Session, actor: Actor) -> Sequence[UUID]:
 
 def replay_loans(session: Session, actor: Actor, loan_ids: Sequence[UUID]) -> int:
     """Bring the loans up to today, and return how many became overdue."""
-    # Locking in id order prevents a deadlock with an overlapping run.
-    statement = select_in_scope(actor, Loan).where(Loan.id.in_(loan_ids)).order_by(Loan.id)
-    loans = session.scalars(lock_rows(statement, Loan)).all()
+    loans = list(lock_all_in_scope(session, actor, Loan, loan_ids).values())
     active_loans = [loan for loan in loans if loan.state is LoanState.ACTIVE]
     recompute_loans(session, actor, get_open_period(session, actor), loans)
     return sum(loan.state is LoanState.OVERDUE for loan in active_loans)

@@ -3,8 +3,12 @@ from uuid import UUID
 
 from fastapi import Query, Request
 
-from mizania.auth.dependencies import Administrator, require_permission
-from mizania.auth.permissions import Permission
+from mizania.auth.dependencies import (
+    Administrator,
+    BulkSmsSender,
+    Collector,
+    SmsSender,
+)
 from mizania.collections import (
     bulk_sms,
     client_sms,
@@ -23,16 +27,13 @@ from mizania.collections.schemas.sms import (
     ClientSmsInput,
 )
 from mizania.collections.schemas.worklists import WorklistLoan, WorklistQuery, WorklistTotals
-from mizania.core.actor import Actor
 from mizania.core.pagination import Page, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
-from mizania.messaging.dependencies import BulkSmsSender, OptionalSmsGateway, SmsSender
+from mizania.messaging.dependencies import OptionalSmsGateway
 from mizania.messaging.models import SmsMessage
 from mizania.messaging.schemas import SmsBatchSummary, SmsMessageSummary, SmsPreview
 
 router = create_router("collections")
-
-Collector = Annotated[Actor, require_permission(Permission.FOLLOW_UP_LOANS)]
 
 
 @router.get("/collections/loans", response_model=Page[WorklistLoan])

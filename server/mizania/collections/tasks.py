@@ -7,4 +7,4 @@ from mizania.core.jobs import JobContext, PeriodicJob
 
 def list_jobs(context: JobContext) -> list[PeriodicJob]:
     run = partial(run_due_jobs, context.session_factory)
-    return [PeriodicJob("run_due_daily_jobs", timedelta(minutes=1), run)]
+    return [PeriodicJob("collections.run_due_jobs", timedelta(minutes=1), run)]

@@ -1,5 +1,6 @@
 """The one place that limits queries to an actor's institution and branch."""
 
+from collections.abc import Collection
 from typing import TypeVar
 from uuid import UUID
 
@@ -37,6 +38,17 @@ def get_in_scope(session: Session, actor: Actor, model: type[RecordT], record_id
 def lock_in_scope(session: Session, actor: Actor, model: type[RecordT], record_id: UUID) -> RecordT:
     """Return the record, freshly read and locked against other writers until commit."""
     return _fetch_record(session, lock_rows(select_in_scope(actor, model), model), model, record_id)
+
+
+def lock_all_in_scope(
+    session: Session, actor: Actor, model: type[RecordT], record_ids: Collection[UUID]
+) -> dict[UUID, RecordT]:
+    """Return the records by id. They are locked in id order, which prevents deadlocks."""
+    statement = select_in_scope(actor, model).where(model.id.in_(record_ids)).order_by(model.id)
+    records = {record.id: record for record in session.scalars(lock_rows(statement, model))}
+    if missing_ids := set(record_ids) - records.keys():
+        raise NotFoundError(f"{model.__name__} {min(missing_ids)} does not exist")
+    return records
 
 
 def lock_rows(statement: Select[RecordT], model: type[RecordT]) -> Select[RecordT]:

@@ -2,16 +2,12 @@ from typing import Annotated
 
 from fastapi import Query
 
-from mizania.auth.dependencies import require_permission
-from mizania.auth.permissions import Permission
-from mizania.core.actor import Actor
+from mizania.auth.dependencies import LoanViewer
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.dashboard import collections, service
 from mizania.dashboard.schemas import CollectionTrend, Dashboard, DashboardQuery
 
 router = create_router("dashboard")
-
-LoanViewer = Annotated[Actor, require_permission(Permission.VIEW_LOANS)]
 
 
 @router.get("/dashboard")

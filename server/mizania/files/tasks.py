@@ -14,7 +14,7 @@ BATCH_SIZE = 1000
 
 def list_jobs(context: JobContext) -> list[PeriodicJob]:
     run = partial(delete_unclaimed_files, context)
-    return [PeriodicJob("delete_unclaimed_files", timedelta(hours=1), run)]
+    return [PeriodicJob("files.delete_unclaimed_files", timedelta(hours=1), run)]
 
 
 def delete_unclaimed_files(context: JobContext) -> None:

@@ -1,15 +1,14 @@
 """Marking attendance."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import date
-from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from mizania.audit.recording import create_records, update_record
 from mizania.core.actor import Actor
-from mizania.core.errors import FutureDateError, NotFoundError
-from mizania.core.scope import lock_rows, select_in_scope
+from mizania.core.errors import FutureDateError
+from mizania.core.scope import lock_all_in_scope, select_in_scope
 from mizania.hr.employees import get_employment
 from mizania.hr.errors import AttendanceLockedError, NotEmployedError, NotWorkingDayError
 from mizania.hr.models import Attendance, Employee
@@ -24,7 +23,8 @@ def mark_attendance(
     """Set each employee's status on `day`. Repeating a call changes nothing."""
     _check_day(session, actor, day)
     statuses = {mark.employee_id: mark.status for mark in marks}
-    employees = _lock_employees(session, actor, statuses.keys())
+    # Payroll approval takes the same locks in the same order, so it misses no mark.
+    employees = lock_all_in_scope(session, actor, Employee, statuses.keys()).values()
     statement = select_in_scope(actor, Attendance).where(
         Attendance.date == day, Attendance.employee_id.in_(statuses)
     )
@@ -58,14 +58,3 @@ def _check_day(session: Session, actor: Actor, day: date) -> None:
         raise FutureDateError(f"day {day} is after today, {actor.today}")
     if day not in load_work_month(session, actor, get_month(day)).attendance_days:
         raise NotWorkingDayError(f"day {day} is a public holiday or not a working weekday")
-
-
-def _lock_employees(
-    session: Session, actor: Actor, employee_ids: Collection[UUID]
-) -> Sequence[Employee]:
-    """Payroll approval takes the same locks in the same order, so it misses no mark."""
-    statement = select_in_scope(actor, Employee).where(Employee.id.in_(employee_ids))
-    employees = session.scalars(lock_rows(statement.order_by(Employee.id), Employee)).all()
-    if unknown_ids := set(employee_ids) - {employee.id for employee in employees}:
-        raise NotFoundError(f"Employee {min(unknown_ids)} does not exist")
-    return employees

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from mizania.audit.recording import create_record
 from mizania.core.actor import Actor
 from mizania.core.clock import get_now
-from mizania.core.scope import lock_in_scope
+from mizania.core.scope import lock_all_in_scope, lock_in_scope
 from mizania.ledger.models import CashAccount
 from mizania.ledger.periods import OpenPeriod, get_open_period
 from mizania.loans.errors import AmountExceedsCreditError, InvalidCreditTargetError
@@ -42,11 +42,7 @@ def move_credit(
     session: Session, actor: Actor, *, loan_id: UUID, target_loan_id: UUID, amount: Decimal
 ) -> Loan:
     """Pay `amount` of the loan's credit to an open loan of the same client, dated today."""
-    # Every transaction that locks several loans takes them in id order, which prevents deadlocks.
-    loans_by_id = {
-        locked_id: lock_in_scope(session, actor, Loan, locked_id)
-        for locked_id in sorted({loan_id, target_loan_id})
-    }
+    loans_by_id = lock_all_in_scope(session, actor, Loan, [loan_id, target_loan_id])
     loan, target = loans_by_id[loan_id], loans_by_id[target_loan_id]
     period = get_open_period(session, actor)
     _check_target(loan, target, period)

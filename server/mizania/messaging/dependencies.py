@@ -4,9 +4,6 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
-from mizania.auth.dependencies import require_permission
-from mizania.auth.permissions import Permission
-from mizania.core.actor import Actor
 from mizania.messaging.gateway import SmsGateway
 
 
@@ -16,5 +13,3 @@ async def get_sms_gateway(request: Request) -> SmsGateway | None:
 
 
 OptionalSmsGateway = Annotated[SmsGateway | None, Depends(get_sms_gateway)]
-SmsSender = Annotated[Actor, require_permission(Permission.SEND_SMS)]
-BulkSmsSender = Annotated[Actor, require_permission(Permission.SEND_BULK_SMS)]

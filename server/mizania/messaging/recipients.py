@@ -1,18 +1,11 @@
 """Which clients may receive an SMS."""
 
-import re
 from typing import NamedTuple
 from uuid import UUID
 
-import phonenumbers
-from phonenumbers import PhoneNumberType
-
 from mizania.clients.models import Client, ClientStatus
-from mizania.core.phone import normalize_phone
+from mizania.core.phone import is_mobile_number
 from mizania.messaging.errors import SmsClientBlacklistedError, SmsInvalidNumberError
-
-_KENYAN_MOBILE_NUMBER = re.compile(r"\+254[17]\d{8}")
-_MOBILE_NUMBER_TYPES = (PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE)
 
 
 class Recipient(NamedTuple):
@@ -30,15 +23,6 @@ class Recipient(NamedTuple):
 
 
 RECIPIENT_COLUMNS = (Client.id, Client.branch_id, Client.full_name, Client.phone, Client.status)
-
-
-def is_mobile_number(phone: str) -> bool:
-    if _KENYAN_MOBILE_NUMBER.fullmatch(phone):
-        return True
-    e164 = normalize_phone(phone)
-    return e164 is not None and (
-        phonenumbers.number_type(phonenumbers.parse(e164)) in _MOBILE_NUMBER_TYPES
-    )
 
 
 def check_client_can_receive_sms(client: Client) -> None:

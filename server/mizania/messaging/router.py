@@ -5,12 +5,12 @@ from uuid import UUID
 from fastapi import Depends, Query, Request
 from pydantic import JsonValue, TypeAdapter, ValidationError
 
-from mizania.auth.dependencies import Administrator
+from mizania.auth.dependencies import Administrator, BulkSmsSender, SmsSender
 from mizania.core.errors import InvalidInputError
 from mizania.core.pagination import Page, PageQuery, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.messaging import delivery, send_log, templates
-from mizania.messaging.dependencies import BulkSmsSender, OptionalSmsGateway, SmsSender
+from mizania.messaging.dependencies import OptionalSmsGateway
 from mizania.messaging.gateway import SmsGateway
 from mizania.messaging.models import SmsMessage, SmsTemplate
 from mizania.messaging.schemas import (
@@ -44,9 +44,9 @@ def update_sms_settings(
     session: DatabaseSession,
     actor: Administrator,
     gateway: OptionalSmsGateway,
-    values: SmsSettingsInput,
+    body: SmsSettingsInput,
 ) -> SmsSettingsDetail:
-    settings = templates.set_sms_language(session, actor, language=values.language)
+    settings = templates.set_sms_language(session, actor, language=body.language)
     return SmsSettingsDetail(is_configured=gateway is not None, language=settings.language)
 
 
@@ -57,24 +57,24 @@ def list_sms_templates(session: DatabaseSession, actor: SmsSender) -> Sequence[S
 
 @router.post("/sms/templates", response_model=SmsTemplateSummary, status_code=201)
 def create_sms_template(
-    session: DatabaseSession, actor: Administrator, values: CustomSmsTemplateInput
+    session: DatabaseSession, actor: Administrator, body: CustomSmsTemplateInput
 ) -> SmsTemplate:
-    return templates.create_custom_template(session, actor, name=values.name, body=values.body)
+    return templates.create_custom_template(session, actor, name=body.name, body=body.body)
 
 
 @router.post("/sms/templates/preview")
 def preview_sms_template(
-    session: DatabaseSession, actor: BulkSmsSender, values: SmsBodyInput
+    session: DatabaseSession, actor: BulkSmsSender, body: SmsBodyInput
 ) -> SmsPreview:
-    return templates.preview_template(session, actor, body=values.body)
+    return templates.preview_template(session, actor, body=body.body)
 
 
 @router.put("/sms/templates/{template_id}", response_model=SmsTemplateSummary)
 def update_sms_template(
-    session: DatabaseSession, actor: Administrator, template_id: UUID, values: SmsTemplateInput
+    session: DatabaseSession, actor: Administrator, template_id: UUID, body: SmsTemplateInput
 ) -> SmsTemplate:
     return templates.update_template(
-        session, actor, template_id=template_id, name=values.name, body=values.body
+        session, actor, template_id=template_id, name=body.name, body=body.body
     )
 
 

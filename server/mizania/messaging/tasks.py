@@ -8,4 +8,4 @@ from mizania.messaging.sending import process_outbox
 
 def list_jobs(context: JobContext, gateway: SmsGateway | None) -> list[PeriodicJob]:
     run = partial(process_outbox, context.session_factory, gateway)
-    return [PeriodicJob("send_sms", timedelta(seconds=5), run)]
+    return [PeriodicJob("messaging.process_outbox", timedelta(seconds=5), run)]

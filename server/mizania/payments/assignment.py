@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from mizania.audit.recording import update_record
 from mizania.core.actor import Actor
-from mizania.core.scope import lock_in_scope
+from mizania.core.scope import lock_all_in_scope, lock_in_scope
 from mizania.ledger.periods import get_open_period
 from mizania.ledger.posting import post_entries
 from mizania.loans.models import Loan, MatchState, Payment
@@ -14,7 +14,6 @@ from mizania.loans.recompute import publish_loan_states, recompute_loans
 from mizania.loans.stored_history import get_effective_date
 from mizania.payments.actions import PaymentAction, check_action
 from mizania.payments.errors import SameLoanError
-from mizania.payments.locking import lock_loans
 from mizania.payments.manual import (
     check_loan_is_disbursed,
     check_manual_payment_date,
@@ -48,7 +47,7 @@ def move_payment(
     if payment.loan_id == loan_id:
         raise SameLoanError(f"payment {payment.receipt_no} is already on loan {loan_id}")
     assert payment.loan_id is not None
-    loans = lock_loans(session, actor, [payment.loan_id, loan_id])
+    loans = lock_all_in_scope(session, actor, Loan, [payment.loan_id, loan_id])
     previous_loan, loan = loans[payment.loan_id], loans[loan_id]
     check_loan_is_disbursed(loan)
     check_payment_is_after_cutover(loan, payment.paid_on)

@@ -8,14 +8,13 @@ from sqlalchemy.orm import Session
 from mizania.audit.recording import Change, log_changes
 from mizania.core.actor import Actor
 from mizania.core.clock import get_now
-from mizania.core.scope import lock_in_scope, lock_rows, select_in_scope
+from mizania.core.scope import lock_all_in_scope, lock_in_scope, lock_rows, select_in_scope
 from mizania.ledger.models import CashAccount
 from mizania.ledger.periods import get_open_period
 from mizania.ledger.posting import post_entries
-from mizania.loans.models import MatchState, Payment, PaymentSource
+from mizania.loans.models import Loan, MatchState, Payment, PaymentSource
 from mizania.loans.recompute import recompute_loans
 from mizania.payments.actions import PaymentAction, check_action
-from mizania.payments.locking import lock_loans
 from mizania.payments.notifications import publish_payment_states
 from mizania.payments.unmatched_entries import build_clearing_entry
 
@@ -60,7 +59,8 @@ def refund_payment(
 def _reverse_locked_payments(
     session: Session, actor: Actor, payments: Sequence[Payment], reason: str
 ) -> None:
-    loans = lock_loans(session, actor, {item.loan_id for item in payments if item.loan_id})
+    loan_ids = {item.loan_id for item in payments if item.loan_id}
+    loans = lock_all_in_scope(session, actor, Loan, loan_ids)
     period = get_open_period(session, actor)
     entries = [build_clearing_entry(item, period.today) for item in payments if not item.loan_id]
     post_entries(session, actor, period, entries)

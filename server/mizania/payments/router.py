@@ -3,9 +3,7 @@ from uuid import UUID
 
 from fastapi import Query, status
 
-from mizania.auth.dependencies import require_permission
-from mizania.auth.permissions import Permission
-from mizania.core.actor import Actor
+from mizania.auth.dependencies import LoanViewer, PaymentManager
 from mizania.core.pagination import Page, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.payments import assignment, inbox, manual, reversal, suggestions
@@ -22,9 +20,6 @@ from mizania.payments.schemas import (
 )
 
 router = create_router("payments")
-
-LoanViewer = Annotated[Actor, require_permission(Permission.VIEW_LOANS)]
-PaymentManager = Annotated[Actor, require_permission(Permission.MANAGE_PAYMENTS)]
 
 
 @router.get("/payments", response_model=Page[PaymentListItem])

@@ -5,9 +5,7 @@ from uuid import UUID
 from fastapi import Depends, Query
 from fastapi.responses import StreamingResponse
 
-from mizania.auth.dependencies import require_permission
-from mizania.auth.permissions import Permission
-from mizania.core.actor import Actor
+from mizania.auth.dependencies import LoanViewer, ReportViewer
 from mizania.core.exports.responses import CSV_MEDIA_TYPE, PDF_MEDIA_TYPE, describe_download
 from mizania.core.pagination import Page, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
@@ -32,8 +30,6 @@ from mizania.reports.scope import ReportQuery, resolve_scope
 
 router = create_router("reports")
 
-ReportViewer = Annotated[Actor, require_permission(Permission.VIEW_REPORTS)]
-LoanViewer = Annotated[Actor, require_permission(Permission.VIEW_LOANS)]
 ReportParameters = Annotated[ReportQuery, Query()]
 
 _DOWNLOAD = describe_download(CSV_MEDIA_TYPE, PDF_MEDIA_TYPE)

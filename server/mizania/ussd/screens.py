@@ -3,9 +3,9 @@
 import re
 import unicodedata
 from collections.abc import Sequence
-from datetime import date
 from decimal import Decimal
 
+from mizania.core.exports.document import format_date
 from mizania.core.money import format_amount, sum_amounts
 from mizania.institutions.models import Institution
 from mizania.loans.models import Loan, Payment
@@ -47,7 +47,7 @@ def format_next_due(institution: Institution, open_loans: Sequence[Loan]) -> str
     due_loans = [loan for loan in open_loans if loan.next_due_date == due_date]
     if due_date:
         amount = arrears + sum_amounts(loan.next_due_amount for loan in due_loans)
-        lines = [f"{_format_money(institution, amount)} due {_format_date(due_date)}"]
+        lines = [f"{_format_money(institution, amount)} due {format_date(due_date)}"]
         if arrears:
             lines.append(f"Includes {_format_money(institution, arrears)} overdue, due now")
     else:
@@ -61,7 +61,7 @@ def format_mini_statement(institution: Institution, payments: Sequence[Payment])
     if not payments:
         return NO_PAYMENTS
     lines = [
-        f"{_format_date(payment.paid_on)} {_format_money(institution, payment.amount)}"
+        f"{format_date(payment.paid_on)} {_format_money(institution, payment.amount)}"
         for payment in payments
     ]
     return "\n".join(["Last payments", *lines])
@@ -75,10 +75,6 @@ def _list_paybill_lines(institution: Institution, loan: Loan) -> list[str]:
 
 def _format_money(institution: Institution, amount: Decimal) -> str:
     return f"{institution.currency} {format_amount(amount)}"
-
-
-def _format_date(day: date) -> str:
-    return f"{day.day} {day:%b %Y}"
 
 
 def _to_basic_text(text: str) -> str:

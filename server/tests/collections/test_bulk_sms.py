@@ -5,7 +5,7 @@ from mizania.core.actor import Role
 from tests.support.messaging import OutboxWorker, list_bodies, remove_gateway, send_bulk_sms
 
 
-def preview(lender, **values):
+def get_preview(lender, **values):
     body = {"audience": "all_clients", "body": "Hello {name}", **values}
     return lender.manager.post("/sms/batches/preview", json=body).json()
 
@@ -63,7 +63,7 @@ def test_preview_counts_the_segments_of_each_filled_message(lender):
     lender.create_client(full_name="Ann")
     lender.create_client(full_name="Wanjirũ")
 
-    result = preview(lender, body="{name} " + "a" * 100)
+    result = get_preview(lender, body="{name} " + "a" * 100)
 
     assert (result["recipientCount"], result["segmentCount"]) == (2, 3)
 
@@ -74,7 +74,7 @@ def test_preview_counts_the_clients_who_are_skipped(lender):
     lender.create_client(phone="+254202222222")
     lender.create_client()
 
-    result = preview(lender, body="Balance {balance}")
+    result = get_preview(lender, body="Balance {balance}")
 
     counts = result["recipientCount"], result["unreachableCount"], result["withoutLoanCount"]
     assert counts == (1, 2, 1)
@@ -118,4 +118,4 @@ def test_closed_client_who_is_in_arrears_stays_in_the_overdue_audience(lender):
     status = {"status": "closed", "reason": "Moved to Mombasa"}
     lender.manager.put(f"/clients/{client.id}/status", json=status).raise_for_status()
 
-    assert preview(lender, audience="overdue")["recipientCount"] == 1
+    assert get_preview(lender, audience="overdue")["recipientCount"] == 1

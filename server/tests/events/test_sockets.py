@@ -62,7 +62,7 @@ def build_event(lender, branch):
     return LiveEvent(name="loan.state", institution_id=lender.institution.id, branch_id=branch.id)
 
 
-def publish(lender, branch):
+def publish_event(lender, branch):
     with lender.begin() as session:
         publish_events(session, [build_event(lender, branch)])
 
@@ -94,7 +94,7 @@ def test_user_with_no_branch_receives_events_of_any_branch(lender, connect):
     branch = lender.create_branch("Nakuru")
     socket = connect(lender.accountant)
 
-    publish(lender, branch)
+    publish_event(lender, branch)
 
     assert receive_event(socket) == [
         "loan.state",
@@ -105,8 +105,8 @@ def test_user_with_no_branch_receives_events_of_any_branch(lender, connect):
 def test_officer_receives_no_events_of_another_branch(lender, connect):
     socket = connect(lender.officer)
 
-    publish(lender, lender.create_branch("Nakuru"))
-    publish(lender, lender.branch)
+    publish_event(lender, lender.create_branch("Nakuru"))
+    publish_event(lender, lender.branch)
 
     assert receive_event(socket)[1]["branchId"] == str(lender.branch.id)
 
@@ -114,8 +114,8 @@ def test_officer_receives_no_events_of_another_branch(lender, connect):
 def test_user_receives_no_events_of_another_institution(lender, other_lender, connect):
     socket = connect(lender.admin)
 
-    publish(other_lender, other_lender.branch)
-    publish(lender, lender.branch)
+    publish_event(other_lender, other_lender.branch)
+    publish_event(lender, lender.branch)
 
     assert receive_event(socket)[1]["branchId"] == str(lender.branch.id)
 
@@ -125,19 +125,19 @@ def test_event_of_a_rolled_back_transaction_is_not_sent(lender, connect, session
     with session_factory() as session:
         publish_events(session, [build_event(lender, lender.create_branch("Nakuru"))])
 
-    publish(lender, lender.branch)
+    publish_event(lender, lender.branch)
 
     assert receive_event(socket)[1]["branchId"] == str(lender.branch.id)
 
 
 def test_hr_receives_no_lending_events(lender, connect):
     hr_socket, admin_socket = connect(lender.hr), connect(lender.admin)
-    publish(lender, lender.branch)
+    publish_event(lender, lender.branch)
     receive_event(admin_socket)
 
     # The disconnection marks the end of what this socket will ever receive.
     update_user(lender, lender.hr, active=False)
-    publish(lender, lender.branch)
+    publish_event(lender, lender.branch)
 
     assert hr_socket.receive_text() == DISCONNECT
 
@@ -147,7 +147,7 @@ def test_changed_user_is_disconnected_before_the_next_event(lender, connect, val
     socket = connect(lender.officer)
     update_user(lender, lender.officer, **values)
 
-    publish(lender, lender.branch)
+    publish_event(lender, lender.branch)
 
     assert socket.receive_text() == DISCONNECT
 
@@ -156,7 +156,7 @@ def test_signed_out_user_is_disconnected_before_the_next_event(lender, connect):
     socket = connect(lender.officer)
     lender.officer.post("/auth/logout")
 
-    publish(lender, lender.branch)
+    publish_event(lender, lender.branch)
 
     assert socket.receive_text() == DISCONNECT
 
@@ -179,5 +179,5 @@ def test_listener_resumes_after_losing_its_connection(lender, connect, session_f
             session.execute(text("SELECT pg_terminate_backend(:pid)"), {"pid": pid})
 
     assert receive_event(socket) == ["events.resumed"]
-    publish(lender, lender.branch)
+    publish_event(lender, lender.branch)
     assert receive_event(socket)[0] == "loan.state"

@@ -7,7 +7,7 @@ from mizania.files.errors import UploadUnavailableError
 from tests.support.files import upload_image
 
 
-def claim(lender, user, path, permission=Permission.MANAGE_CLIENTS, **scope):
+def claim_upload(lender, user, path, permission=Permission.MANAGE_CLIENTS, **scope):
     return lender.call(
         claim_file, user.actor, path=path, field="path", permission=permission, **scope
     )
@@ -16,7 +16,7 @@ def claim(lender, user, path, permission=Permission.MANAGE_CLIENTS, **scope):
 @pytest.fixture
 def branch_file_path(lender):
     path = upload_image(lender.manager)
-    claim(lender, lender.manager, path, branch_id=lender.branch.id)
+    claim_upload(lender, lender.manager, path, branch_id=lender.branch.id)
     return path
 
 
@@ -46,22 +46,24 @@ def test_claimed_file_is_hidden_from_another_institution(other_lender, branch_fi
 def test_claim_decides_whether_the_uploader_keeps_access(lender, keeps_access, expected_status):
     path = upload_image(lender.officer)
 
-    claim(lender, lender.officer, path, Permission.ADMINISTER, uploader_keeps_access=keeps_access)
+    claim_upload(
+        lender, lender.officer, path, Permission.ADMINISTER, uploader_keeps_access=keeps_access
+    )
 
     assert lender.officer.get(path).status_code == expected_status
 
 
 def test_upload_of_another_user_cannot_be_claimed(lender):
     with pytest.raises(UploadUnavailableError):
-        claim(lender, lender.admin, upload_image(lender.officer))
+        claim_upload(lender, lender.admin, upload_image(lender.officer))
 
 
 def test_file_cannot_be_claimed_twice(lender):
     path = upload_image(lender.officer)
-    claim(lender, lender.officer, path, uploader_keeps_access=True)
+    claim_upload(lender, lender.officer, path, uploader_keeps_access=True)
 
     with pytest.raises(UploadUnavailableError):
-        claim(lender, lender.officer, path)
+        claim_upload(lender, lender.officer, path)
 
 
 def test_released_file_is_hidden_from_its_uploader(lender, branch_file_path):

@@ -16,7 +16,7 @@ def investor(lender):
     return create_investor(lender)
 
 
-def withdraw(lender, investor, amount, **values):
+def post_withdrawal(lender, investor, amount, **values):
     body = build_investor_transaction_body(lender, kind="withdrawal", amount=amount, **values)
     return lender.accountant.post(f"/investors/{investor['id']}/transactions", json=body)
 
@@ -38,7 +38,7 @@ def test_contribution_credits_investor_capital(lender, investor):
 
 def test_capital_is_contributions_less_withdrawals(lender, investor):
     record_investor_transaction(lender, investor, amount="1000")
-    withdraw(lender, investor, "300")
+    post_withdrawal(lender, investor, "300")
 
     detail = get_detail(lender, investor)
 
@@ -58,7 +58,7 @@ def test_share_is_of_all_capital_even_when_the_list_is_filtered(lender, investor
 def test_whole_capital_can_be_withdrawn(lender, investor):
     record_investor_transaction(lender, investor, amount="1000")
 
-    withdraw(lender, investor, "1000").raise_for_status()
+    post_withdrawal(lender, investor, "1000").raise_for_status()
 
     assert lender.get_account_balance(AccountKey.INVESTOR_CAPITAL) == 0
 
@@ -67,7 +67,7 @@ def test_withdrawal_is_limited_to_that_investors_capital(lender, investor):
     record_investor_transaction(lender, investor, amount="1000")
     record_investor_transaction(lender, create_investor(lender, "Otieno"), amount="9000")
 
-    error = withdraw(lender, investor, "1000.01").json()
+    error = post_withdrawal(lender, investor, "1000.01").json()
 
     assert error["fieldErrors"] == {"amount": "insufficient_capital"}
     assert error["details"] == {"available": "1000.00"}
@@ -76,16 +76,16 @@ def test_withdrawal_is_limited_to_that_investors_capital(lender, investor):
 def test_withdrawal_cannot_precede_the_contribution(lender, investor):
     record_investor_transaction(lender, investor, date="2026-02-05")
 
-    response = withdraw(lender, investor, "1", date="2026-02-04")
+    response = post_withdrawal(lender, investor, "1", date="2026-02-04")
 
     assert response.json()["code"] == "insufficient_capital"
 
 
 def test_backdated_withdrawal_leaves_enough_for_later_ones(lender, investor):
     record_investor_transaction(lender, investor, amount="1000", date="2026-02-01")
-    withdraw(lender, investor, "800", date="2026-02-08")
+    post_withdrawal(lender, investor, "800", date="2026-02-08")
 
-    response = withdraw(lender, investor, "500", date="2026-02-03")
+    response = post_withdrawal(lender, investor, "500", date="2026-02-03")
 
     assert response.json()["details"] == {"available": "200.00"}
 
@@ -94,7 +94,7 @@ def test_concurrent_withdrawals_cannot_exceed_the_capital(lender, investor):
     record_investor_transaction(lender, investor, amount="1000")
 
     with ThreadPoolExecutor() as executor:
-        responses = list(executor.map(lambda _: withdraw(lender, investor, "600"), range(4)))
+        responses = list(executor.map(lambda _: post_withdrawal(lender, investor, "600"), range(4)))
 
     assert sorted(response.status_code for response in responses) == [201, 422, 422, 422]
 
@@ -109,7 +109,7 @@ def test_void_removes_the_contribution_from_the_capital(lender, investor):
 
 def test_contribution_that_was_withdrawn_cannot_be_voided(lender, investor):
     contribution = record_investor_transaction(lender, investor, amount="1000")
-    withdraw(lender, investor, "400")
+    post_withdrawal(lender, investor, "400")
 
     response = void(lender, "investor-transactions", contribution)
 

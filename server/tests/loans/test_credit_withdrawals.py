@@ -7,11 +7,11 @@ from tests.support.loans import (
 )
 
 
-def refund(lender, loan, amount="400"):
+def post_refund(lender, loan, amount="400"):
     return post_loan_action(lender.manager, loan, "refund-credit", amount=amount, method="mpesa")
 
 
-def move(lender, loan, target, amount="400"):
+def post_move(lender, loan, target, amount="400"):
     body = {"amount": amount, "targetLoanId": str(target.id)}
     return post_loan_action(lender.manager, loan, "move-credit", **body)
 
@@ -26,13 +26,13 @@ def create_loan_pair(lender):
 def test_refund_reduces_credit(lender):
     loan, _ = create_overpaid_loan(lender)
 
-    assert refund(lender, loan, "150.50").json()["credit"] == "249.50"
+    assert post_refund(lender, loan, "150.50").json()["credit"] == "249.50"
 
 
 def test_refund_is_paid_from_chosen_account(lender):
     loan, _ = create_overpaid_loan(lender)
 
-    refund(lender, loan)
+    post_refund(lender, loan)
 
     assert lender.get_account_balance(AccountKey.MPESA) == -400
     assert lender.get_account_balance(AccountKey.CLIENT_CREDIT) == 0
@@ -41,14 +41,14 @@ def test_refund_is_paid_from_chosen_account(lender):
 def test_refund_beyond_credit_is_refused(lender):
     loan, _ = create_overpaid_loan(lender)
 
-    error = refund(lender, loan, "400.01").json()
+    error = post_refund(lender, loan, "400.01").json()
 
     assert error["fieldErrors"] == {"amount": "amount_exceeds_credit"}
 
 
 def test_reversal_after_refund_adds_shortfall_instead_of_negative_credit(lender):
     loan, payment = create_overpaid_loan(lender)
-    refund(lender, loan)
+    post_refund(lender, loan)
 
     post_reversal(lender, payment)
 
@@ -58,7 +58,7 @@ def test_reversal_after_refund_adds_shortfall_instead_of_negative_credit(lender)
 
 def test_shortfall_is_held_as_client_receivable(lender):
     loan, payment = create_overpaid_loan(lender)
-    refund(lender, loan)
+    post_refund(lender, loan)
 
     post_reversal(lender, payment)
 
@@ -68,21 +68,21 @@ def test_shortfall_is_held_as_client_receivable(lender):
 def test_moved_credit_pays_target_loan(lender):
     loan, _, target = create_loan_pair(lender)
 
-    assert move(lender, loan, target).json()["credit"] == "0.00"
+    assert post_move(lender, loan, target).json()["credit"] == "0.00"
     assert lender.reload(target).balance == 15_200
 
 
 def test_move_leaves_clearing_account_at_zero(lender):
     loan, _, target = create_loan_pair(lender)
 
-    move(lender, loan, target).raise_for_status()
+    post_move(lender, loan, target).raise_for_status()
 
     assert lender.get_account_balance(AccountKey.CREDIT_TRANSFERS) == 0
 
 
 def test_move_stands_when_its_payment_is_reversed(lender):
     loan, payment, target = create_loan_pair(lender)
-    move(lender, loan, target)
+    post_move(lender, loan, target)
 
     post_reversal(lender, payment)
 
@@ -92,19 +92,22 @@ def test_move_stands_when_its_payment_is_reversed(lender):
 def test_move_beyond_credit_is_refused(lender):
     loan, _, target = create_loan_pair(lender)
 
-    assert move(lender, loan, target, "401").json()["code"] == "amount_exceeds_credit"
+    assert post_move(lender, loan, target, "401").json()["code"] == "amount_exceeds_credit"
 
 
 def test_move_to_another_clients_loan_is_refused(lender):
     loan, _ = create_overpaid_loan(lender)
 
-    assert move(lender, loan, lender.create_active_loan()).json()["code"] == "invalid_credit_target"
+    assert (
+        post_move(lender, loan, lender.create_active_loan()).json()["code"]
+        == "invalid_credit_target"
+    )
 
 
 def test_move_to_undisbursed_loan_is_refused(lender):
     client = lender.create_client()
     loan, _ = create_overpaid_loan(lender, client=client)
 
-    response = move(lender, loan, lender.create_approved_loan(client=client))
+    response = post_move(lender, loan, lender.create_approved_loan(client=client))
 
     assert response.json()["code"] == "invalid_credit_target"

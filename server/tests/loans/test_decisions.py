@@ -9,7 +9,7 @@ from mizania.messaging.models import SmsEvent, SmsMessage
 from tests.support.loans import get_loan_detail, post_loan_action, sum_loan_journal
 
 
-def disburse(lender, loan, **values):
+def post_disbursement(lender, loan, **values):
     body = {"method": "mpesa", "reference": "UBA1234567", **values}
     return post_loan_action(lender.manager, loan, "disburse", **body)
 
@@ -53,7 +53,7 @@ class TestRejection:
 
 class TestDisbursement:
     def test_new_loan_x_has_its_documented_figures(self, lender):
-        detail = disburse(lender, lender.create_approved_loan()).json()
+        detail = post_disbursement(lender, lender.create_approved_loan()).json()
 
         expected = {
             "state": "active",
@@ -68,22 +68,27 @@ class TestDisbursement:
         assert {name: detail[name] for name in expected} == expected
 
     def test_pending_loan_cannot_be_disbursed(self, lender):
-        assert disburse(lender, lender.create_pending_loan()).json()["code"] == "invalid_loan_state"
+        assert (
+            post_disbursement(lender, lender.create_pending_loan()).json()["code"]
+            == "invalid_loan_state"
+        )
 
     def test_due_dates_count_from_disbursement_not_application(self, lender, clock):
         loan = lender.create_approved_loan()
         clock.move_to("2026-02-20")
 
-        assert disburse(lender, loan).json()["installments"][0]["dueDate"] == "2026-03-20"
+        assert post_disbursement(lender, loan).json()["installments"][0]["dueDate"] == "2026-03-20"
 
     def test_date_is_local_just_after_midnight(self, lender, clock):
         loan = lender.create_approved_loan()
         clock.move_to("2026-02-11", "00:30")
 
-        assert disburse(lender, loan).json()["disbursedOn"] == "2026-02-11"
+        assert post_disbursement(lender, loan).json()["disbursedOn"] == "2026-02-11"
 
     def test_backdated_loan_is_overdue_at_once(self, lender):
-        detail = disburse(lender, lender.create_approved_loan(), disbursedOn="2026-01-01").json()
+        detail = post_disbursement(
+            lender, lender.create_approved_loan(), disbursedOn="2026-01-01"
+        ).json()
 
         assert (detail["state"], detail["daysLate"]) == ("overdue", 9)
 
@@ -91,7 +96,7 @@ class TestDisbursement:
         ("day", "code"), [("2026-02-11", "future_date"), ("2016-02-10", "disbursement_too_old")]
     )
     def test_implausible_date_is_refused(self, lender, day, code):
-        response = disburse(lender, lender.create_approved_loan(), disbursedOn=day)
+        response = post_disbursement(lender, lender.create_approved_loan(), disbursedOn=day)
 
         assert response.json()["fieldErrors"] == {"disbursedOn": code}
 
@@ -99,14 +104,16 @@ class TestDisbursement:
         with lender.begin() as session:
             session.get_one(Institution, lender.institution.id).closed_through = date(2026, 1, 31)
 
-        response = disburse(lender, lender.create_approved_loan(), disbursedOn="2026-01-31")
+        response = post_disbursement(
+            lender, lender.create_approved_loan(), disbursedOn="2026-01-31"
+        )
 
         assert response.json()["fieldErrors"] == {"disbursedOn": "closed_month"}
 
     def test_queues_sms_with_amount_paid_out(self, lender):
         loan = lender.create_approved_loan(product=lender.create_product(fee_pct=3))
 
-        disburse(lender, loan)
+        post_disbursement(lender, loan)
 
         with lender.begin() as session:
             statement = select(SmsMessage).where(SmsMessage.client_id == loan.client_id)

@@ -11,22 +11,22 @@ def late_loan(lender, clock):
     return loan
 
 
-def waive(lender, loan, amount):
+def post_waiver(lender, loan, amount):
     return post_loan_action(lender.manager, loan, "waive-penalty", amount=amount, note="Illness")
 
 
 def test_full_waiver_leaves_scheduled_balance(lender, late_loan):
-    assert waive(lender, late_loan, "2340").json()["balance"] == "15600.00"
+    assert post_waiver(lender, late_loan, "2340").json()["balance"] == "15600.00"
 
 
 def test_partial_waiver_takes_oldest_installment_first(lender, late_loan):
-    installments = waive(lender, late_loan, "2000").json()["installments"]
+    installments = post_waiver(lender, late_loan, "2000").json()["installments"]
 
     assert [item["penaltyWaived"] for item in installments] == ["1976.00", "24.00", "0.00"]
 
 
 def test_waiver_beyond_unpaid_penalties_is_refused(lender, late_loan):
-    error = waive(lender, late_loan, "2341").json()
+    error = post_waiver(lender, late_loan, "2341").json()
 
     assert (error["code"], error["details"]) == (
         "waiver_exceeds_penalty",
@@ -37,19 +37,19 @@ def test_waiver_beyond_unpaid_penalties_is_refused(lender, late_loan):
 def test_waiver_after_payment_of_same_day_removes_exactly_its_amount(lender, late_loan):
     lender.pay(late_loan, 1_000)
 
-    assert waive(lender, late_loan, "1340").json()["balance"] == "15600.00"
+    assert post_waiver(lender, late_loan, "1340").json()["balance"] == "15600.00"
 
 
 def test_waiver_posts_nothing(lender, late_loan):
     journal_before = sum_loan_journal(lender, late_loan)
 
-    waive(lender, late_loan, "2340").raise_for_status()
+    post_waiver(lender, late_loan, "2340").raise_for_status()
 
     assert sum_loan_journal(lender, late_loan) == journal_before
 
 
 def test_waiver_lapses_when_backdated_payment_removes_its_penalty(lender, late_loan):
-    waive(lender, late_loan, "2340").raise_for_status()
+    post_waiver(lender, late_loan, "2340").raise_for_status()
 
     lender.pay(late_loan, 10_400, paid_on="2026-03-10")
 

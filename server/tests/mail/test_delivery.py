@@ -67,13 +67,13 @@ def deliver(session_factory):
     return deliver_to_port
 
 
-def queue(lender, **values):
+def queue_test_email(lender, **values):
     defaults = {"recipient": "mary@example.com", "subject": "Report", "body": "Habari, Wanjirũ"}
     return lender.call(queue_email, **defaults | values)
 
 
 def test_email_arrives_as_queued(lender, deliver, smtp_port, inbox):
-    queue(lender)
+    queue_test_email(lender)
 
     deliver(smtp_port)
 
@@ -84,7 +84,9 @@ def test_email_arrives_as_queued(lender, deliver, smtp_port, inbox):
 
 def test_attachment_arrives_unchanged(lender, deliver, smtp_port, inbox):
     content = bytes(range(256))
-    queue(lender, attachments=[Attachment("ripoti ya mwezi.pdf", "application/pdf", content)])
+    queue_test_email(
+        lender, attachments=[Attachment("ripoti ya mwezi.pdf", "application/pdf", content)]
+    )
 
     deliver(smtp_port)
 
@@ -93,7 +95,7 @@ def test_attachment_arrives_unchanged(lender, deliver, smtp_port, inbox):
 
 
 def test_line_break_in_the_subject_adds_no_header(lender, deliver, smtp_port, inbox):
-    queue(lender, subject="Help\r\nBcc: other@example.com")
+    queue_test_email(lender, subject="Help\r\nBcc: other@example.com")
 
     deliver(smtp_port)
 
@@ -102,7 +104,7 @@ def test_line_break_in_the_subject_adds_no_header(lender, deliver, smtp_port, in
 
 
 def test_delivered_email_is_deleted(lender, deliver, smtp_port):
-    queue(lender)
+    queue_test_email(lender)
 
     deliver(smtp_port)
 
@@ -112,7 +114,7 @@ def test_delivered_email_is_deleted(lender, deliver, smtp_port):
 @pytest.mark.faults
 def test_concurrent_workers_send_each_email_once(lender, deliver, smtp_port, inbox):
     for index in range(6):
-        queue(lender, subject=str(index))
+        queue_test_email(lender, subject=str(index))
 
     with ThreadPoolExecutor() as executor:
         list(executor.map(deliver, [smtp_port] * 3))
@@ -124,7 +126,7 @@ def test_concurrent_workers_send_each_email_once(lender, deliver, smtp_port, inb
 def test_email_is_retried_after_the_server_was_down(
     lender, deliver, closed_socket, smtp_port, inbox, clock
 ):
-    queue(lender)
+    queue_test_email(lender)
     deliver(closed_socket.getsockname()[1])
     clock.move_to("2026-02-10", "09:01")
 
@@ -134,9 +136,9 @@ def test_email_is_retried_after_the_server_was_down(
 
 
 def test_failed_email_does_not_delay_later_ones(lender, deliver, closed_socket, smtp_port, inbox):
-    queue(lender, subject="Failed")
+    queue_test_email(lender, subject="Failed")
     deliver(closed_socket.getsockname()[1])
-    queue(lender, subject="Later")
+    queue_test_email(lender, subject="Later")
 
     deliver(smtp_port)
 
@@ -146,8 +148,8 @@ def test_failed_email_does_not_delay_later_ones(lender, deliver, closed_socket, 
 @pytest.mark.faults
 def test_hanging_server_costs_one_timeout_and_loses_nothing(lender, deliver, closed_socket):
     closed_socket.listen()
-    queue(lender)
-    queue(lender)
+    queue_test_email(lender)
+    queue_test_email(lender)
 
     deliver(closed_socket.getsockname()[1], timeout_seconds=0.2)
 
@@ -157,7 +159,7 @@ def test_hanging_server_costs_one_timeout_and_loses_nothing(lender, deliver, clo
 def test_nothing_is_sent_unencrypted_when_starttls_is_unavailable(
     lender, deliver, smtp_port, inbox
 ):
-    queue(lender)
+    queue_test_email(lender)
 
     deliver(smtp_port, security="starttls")
 
@@ -166,7 +168,7 @@ def test_nothing_is_sent_unencrypted_when_starttls_is_unavailable(
 
 
 def test_expired_email_is_not_sent(lender, deliver, smtp_port, inbox, clock):
-    queue(lender)
+    queue_test_email(lender)
     clock.move_to("2026-02-13")
 
     deliver(smtp_port)
@@ -175,7 +177,7 @@ def test_expired_email_is_not_sent(lender, deliver, smtp_port, inbox, clock):
 
 
 def test_expired_email_is_deleted(lender, clock):
-    queue(lender, attachments=[Attachment("report.csv", "text/csv", b"")])
+    queue_test_email(lender, attachments=[Attachment("report.csv", "text/csv", b"")])
     clock.move_to("2026-02-13")
 
     with lender.begin() as session:

@@ -19,7 +19,7 @@ def list_ids(lender, **params):
     ]
 
 
-def resend(lender, message):
+def post_resend(lender, message):
     return lender.officer.post(f"/sms/messages/{message.id}/resend")
 
 
@@ -45,7 +45,7 @@ def test_message_resent_on_the_next_day_is_sent(lender, worker, clock):
     message = create_failed_message(lender)
     clock.move_to("2026-02-11")
 
-    resend(lender, message)
+    post_resend(lender, message)
     worker.run()
 
     assert worker.sent_bodies == [message.body]
@@ -57,25 +57,25 @@ def test_resend_uses_the_corrected_number(lender):
     client.phone = "+254711222333"
     lender.save(client)
 
-    assert resend(lender, message).json()["phone"] == "+254711222333"
+    assert post_resend(lender, message).json()["phone"] == "+254711222333"
 
 
 def test_message_that_did_not_fail_cannot_be_resent(lender):
     message = create_message(lender, status=SmsStatus.SENT)
 
-    assert resend(lender, message).json()["code"] == "sms_not_resendable"
+    assert post_resend(lender, message).json()["code"] == "sms_not_resendable"
 
 
 def test_message_older_than_three_days_cannot_be_resent(lender, clock):
     message = create_failed_message(lender)
     clock.move_to("2026-02-14")
 
-    assert resend(lender, message).json()["code"] == "sms_not_resendable"
+    assert post_resend(lender, message).json()["code"] == "sms_not_resendable"
 
 
 def test_message_cannot_be_resent_to_a_blacklisted_client(lender):
     client = lender.create_client(status=ClientStatus.BLACKLISTED)
 
-    response = resend(lender, create_failed_message(lender, client=client))
+    response = post_resend(lender, create_failed_message(lender, client=client))
 
     assert response.json()["code"] == "sms_client_blacklisted"

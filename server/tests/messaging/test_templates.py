@@ -6,7 +6,7 @@ from tests.support.messaging import create_custom_template, get_template, remove
 ALL_DEFAULT_BODIES = [body for bodies in DEFAULT_BODIES.values() for body in bodies.values()]
 
 
-def preview(lender, body):
+def post_preview(lender, body):
     return lender.admin.post("/sms/templates/preview", json={"body": body})
 
 
@@ -28,7 +28,7 @@ def test_new_institution_has_an_english_template_for_each_automatic_event(lender
 
 @pytest.mark.parametrize("body", ALL_DEFAULT_BODIES)
 def test_default_template_fits_one_segment(lender, body):
-    assert preview(lender, body).json()["segmentCount"] == 1
+    assert post_preview(lender, body).json()["segmentCount"] == 1
 
 
 def test_choosing_swahili_lists_the_swahili_templates(lender):
@@ -47,7 +47,7 @@ def test_switching_language_and_back_keeps_an_edit(lender):
 
 
 def test_preview_fills_every_placeholder(lender):
-    response = preview(lender, "{name}|{amount}|{due}|{balance}|{account}")
+    response = post_preview(lender, "{name}|{amount}|{due}|{balance}|{account}")
 
     assert response.json()["text"] == "Amina Wanjiru Otieno|KES 5,200|10/02/2026|KES 15,600|LN10421"
 

@@ -35,11 +35,11 @@ def unparseable_receipt(http, lender):
     return list_held_receipts(lender)[0]
 
 
-def accept(lender, held, **body):
+def post_acceptance(lender, held, **body):
     return lender.accountant.post(f"/held-receipts/{held['id']}/accept", json=body)
 
 
-def dismiss(lender, held):
+def post_dismissal(lender, held):
     return lender.accountant.post(f"/held-receipts/{held['id']}/dismiss", json={"reason": "Test"})
 
 
@@ -67,7 +67,7 @@ def test_body_delivered_twice_is_held_once(http, lender, unparseable_receipt):
 
 
 def test_accepted_receipt_is_matched(lender, loan, old_token_receipt):
-    accept(lender, old_token_receipt)
+    post_acceptance(lender, old_token_receipt)
 
     assert lender.reload(loan).balance == 10_400
     assert list_held_receipts(lender) == []
@@ -76,11 +76,11 @@ def test_accepted_receipt_is_matched(lender, loan, old_token_receipt):
 def test_receipt_that_was_stored_meanwhile_is_not_accepted(http, lender, loan, old_token_receipt):
     send_receipt(http, lender, loan.account_no, TransID="UCF7K2M9QD")
 
-    assert accept(lender, old_token_receipt).json()["code"] == "duplicate_receipt"
+    assert post_acceptance(lender, old_token_receipt).json()["code"] == "duplicate_receipt"
 
 
 def test_unparseable_receipt_is_not_accepted_without_a_correction(lender, unparseable_receipt):
-    assert accept(lender, unparseable_receipt).json()["code"] == "receipt_unreadable"
+    assert post_acceptance(lender, unparseable_receipt).json()["code"] == "receipt_unreadable"
 
 
 def test_unparseable_receipt_is_matched_from_its_correction(lender, loan, unparseable_receipt):
@@ -91,22 +91,22 @@ def test_unparseable_receipt_is_matched_from_its_correction(lender, loan, unpars
         "accountRef": loan.account_no,
     }
 
-    accept(lender, unparseable_receipt, correction=correction)
+    post_acceptance(lender, unparseable_receipt, correction=correction)
 
     [payment] = list_payments(lender)
     assert (payment["receiptNo"], payment["loan"]["balance"]) == ("UCF7K2M9QD", "15000.00")
 
 
 def test_dismissed_receipt_leaves_the_list(lender, old_token_receipt):
-    dismiss(lender, old_token_receipt)
+    post_dismissal(lender, old_token_receipt)
 
     assert list_held_receipts(lender) == []
 
 
 def test_dismissed_receipt_cannot_be_accepted(lender, old_token_receipt):
-    dismiss(lender, old_token_receipt)
+    post_dismissal(lender, old_token_receipt)
 
-    assert accept(lender, old_token_receipt).json()["code"] == "held_receipt_resolved"
+    assert post_acceptance(lender, old_token_receipt).json()["code"] == "held_receipt_resolved"
 
 
 def test_review_counts_cover_unmatched_and_held_receipts(http, lender, unparseable_receipt):

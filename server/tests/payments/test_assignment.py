@@ -9,11 +9,11 @@ from tests.support.reports import import_loan
 from tests.support.threads import run_concurrently
 
 
-def assign(user, payment, loan):
+def post_assignment(user, payment, loan):
     return user.post(f"/payments/{payment.id}/assign", json={"loanId": str(loan.id)})
 
 
-def move(user, payment, loan):
+def post_move(user, payment, loan):
     body = {"loanId": str(loan.id), "reason": "Paid to her sister's account"}
     return user.post(f"/payments/{payment.id}/move", json=body)
 
@@ -26,7 +26,7 @@ def create_loan_in_second_branch(lender):
 def test_assignment_lowers_the_loans_balance(lender):
     loan = lender.create_active_loan()
 
-    payment = assign(lender.accountant, ingest_receipt(lender, "unknown"), loan).json()
+    payment = post_assignment(lender.accountant, ingest_receipt(lender, "unknown"), loan).json()
 
     assert (payment["matchState"], payment["loan"]["balance"]) == ("matched", "10400.00")
 
@@ -37,7 +37,7 @@ def test_assignment_takes_effect_at_the_receipts_own_time(lender, clock):
     payment = ingest_receipt(lender, "unknown")
     clock.move_to("2026-03-25")
 
-    assign(lender.accountant, payment, loan)
+    post_assignment(lender.accountant, payment, loan)
 
     assert lender.reload(loan).balance == 10_400
     assert lender.get_account_balance(AccountKey.UNMATCHED_RECEIPTS, as_of=date(2026, 3, 10)) == 0
@@ -46,7 +46,7 @@ def test_assignment_takes_effect_at_the_receipts_own_time(lender, clock):
 def test_assignment_moves_the_money_to_the_loans_branch(lender):
     loan = create_loan_in_second_branch(lender)
 
-    assign(lender.accountant, ingest_receipt(lender, "unknown"), loan)
+    post_assignment(lender.accountant, ingest_receipt(lender, "unknown"), loan)
 
     assert lender.get_account_balance(AccountKey.MPESA, branch_id=lender.branch.id) == 0
     assert lender.get_account_balance(AccountKey.MPESA, branch_id=loan.branch_id) == 5200
@@ -56,7 +56,7 @@ def test_receipt_stays_in_mpesa_until_a_later_disbursement(lender, clock):
     payment = ingest_receipt(lender, "unknown")
     clock.move_to("2026-02-15")
 
-    assign(lender.accountant, payment, lender.create_active_loan())
+    post_assignment(lender.accountant, payment, lender.create_active_loan())
 
     assert lender.get_account_balance(AccountKey.MPESA, as_of=date(2026, 2, 12)) == 5200
     assert lender.get_account_balance(AccountKey.MPESA) == 5200
@@ -67,7 +67,9 @@ def test_receipt_assigned_twice_concurrently_pays_one_loan(lender):
     loans = [lender.create_active_loan(), lender.create_active_loan()]
     payment = ingest_receipt(lender, "unknown")
 
-    responses = run_concurrently([partial(assign, lender.admin, payment, loan) for loan in loans])
+    responses = run_concurrently(
+        [partial(post_assignment, lender.admin, payment, loan) for loan in loans]
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
     assert sorted(lender.reload(loan).balance for loan in loans) == [10_400, 15_600]
@@ -77,7 +79,7 @@ def test_receipt_assigned_twice_concurrently_pays_one_loan(lender):
 def test_assignment_to_an_undisbursed_loan_is_refused(lender):
     payment = ingest_receipt(lender, "unknown")
 
-    response = assign(lender.accountant, payment, lender.create_approved_loan())
+    response = post_assignment(lender.accountant, payment, lender.create_approved_loan())
 
     assert response.json()["code"] == "invalid_loan_state"
 
@@ -85,7 +87,7 @@ def test_assignment_to_an_undisbursed_loan_is_refused(lender):
 def test_move_restores_one_balance_and_lowers_the_other(lender):
     wrong_loan, right_loan = lender.create_active_loan(), lender.create_active_loan()
 
-    move(lender.accountant, ingest_receipt(lender, wrong_loan.account_no), right_loan)
+    post_move(lender.accountant, ingest_receipt(lender, wrong_loan.account_no), right_loan)
 
     assert lender.reload(wrong_loan).balance == 15_600
     assert lender.reload(right_loan).balance == 10_400
@@ -95,7 +97,7 @@ def test_move_takes_the_money_to_the_other_loans_branch(lender):
     payment = ingest_receipt(lender, lender.create_active_loan().account_no)
     loan = create_loan_in_second_branch(lender)
 
-    move(lender.accountant, payment, loan)
+    post_move(lender.accountant, payment, loan)
 
     assert lender.get_account_balance(AccountKey.MPESA, branch_id=lender.branch.id) == 0
     assert lender.get_account_balance(AccountKey.MPESA, branch_id=loan.branch_id) == 5200
@@ -104,7 +106,7 @@ def test_move_takes_the_money_to_the_other_loans_branch(lender):
 def test_move_to_the_same_loan_is_refused(lender):
     loan = lender.create_active_loan()
 
-    response = move(lender.accountant, lender.pay(loan, 5200), loan)
+    response = post_move(lender.accountant, lender.pay(loan, 5200), loan)
 
     assert response.json()["fieldErrors"] == {"loanId": "same_loan"}
 
@@ -113,7 +115,7 @@ def test_manual_payment_cannot_move_to_a_loan_disbursed_after_it(lender, clock):
     payment = lender.pay(lender.create_active_loan(), 5200)
     clock.move_to("2026-02-15")
 
-    response = move(lender.accountant, payment, lender.create_active_loan())
+    response = post_move(lender.accountant, payment, lender.create_active_loan())
 
     assert response.json()["code"] == "payment_before_disbursement"
 
@@ -121,7 +123,7 @@ def test_manual_payment_cannot_move_to_a_loan_disbursed_after_it(lender, clock):
 def test_unmatched_receipt_cannot_be_moved(lender):
     payment = ingest_receipt(lender, "unknown")
 
-    response = move(lender.accountant, payment, lender.create_active_loan())
+    response = post_move(lender.accountant, payment, lender.create_active_loan())
 
     assert response.json()["code"] == "invalid_payment_state"
 
@@ -129,7 +131,7 @@ def test_unmatched_receipt_cannot_be_moved(lender):
 def test_assignment_refuses_a_receipt_that_the_opening_balance_covers(lender):
     payment = ingest_receipt(lender, "unknown")
 
-    response = assign(lender.accountant, payment, import_loan(lender, paid=0))
+    response = post_assignment(lender.accountant, payment, import_loan(lender, paid=0))
 
     assert response.json()["code"] == "payment_before_cutover"
     assert lender.get_account_balance(AccountKey.MPESA) == 5200
@@ -138,7 +140,7 @@ def test_assignment_refuses_a_receipt_that_the_opening_balance_covers(lender):
 def test_move_refuses_a_receipt_that_the_opening_balance_covers(lender):
     payment = ingest_receipt(lender, lender.create_active_loan().account_no)
 
-    response = move(lender.accountant, payment, import_loan(lender, paid=0))
+    response = post_move(lender.accountant, payment, import_loan(lender, paid=0))
 
     assert response.json()["code"] == "payment_before_cutover"
     assert lender.get_account_balance(AccountKey.MPESA) == 5200
@@ -148,6 +150,6 @@ def test_receipt_of_the_day_after_the_cutover_can_be_assigned(lender, clock):
     loan = import_loan(lender, paid=0)
     clock.move_to("2026-02-11")
 
-    assign(lender.accountant, ingest_receipt(lender, "unknown"), loan)
+    post_assignment(lender.accountant, ingest_receipt(lender, "unknown"), loan)
 
     assert lender.reload(loan).balance == 10_400

@@ -4,14 +4,13 @@ from uuid import UUID
 
 from fastapi import Path, Query, Request
 
-from mizania.auth.dependencies import Administrator
+from mizania.auth.dependencies import Accountant, Administrator
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.finance import manual_entries, months
 from mizania.finance.book_check import check_books
 from mizania.finance.models import (
     ManualEntry,
 )
-from mizania.finance.router.dependencies import Accountant
 from mizania.finance.schemas.books import (
     AccountingMonths,
     BookCheckReport,

@@ -3,13 +3,13 @@ from uuid import UUID
 
 from fastapi import Query
 
+from mizania.auth.dependencies import Accountant
 from mizania.core.pagination import Page, PageQuery, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.finance import cash
 from mizania.finance.models import (
     Transfer,
 )
-from mizania.finance.router.dependencies import Accountant
 from mizania.finance.schemas.cash import CashBalances, TransferInput, TransferSummary
 from mizania.finance.schemas.common import CorrectionInput
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import Query
 
-from mizania.auth.dependencies import Administrator
+from mizania.auth.dependencies import Accountant, Administrator
 from mizania.core.pagination import Page, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.core.scope import get_in_scope
@@ -12,7 +12,6 @@ from mizania.finance.models import (
     Expense,
     ExpenseCategory,
 )
-from mizania.finance.router.dependencies import Accountant
 from mizania.finance.schemas.common import AmountTotal, CorrectionInput
 from mizania.finance.schemas.expenses import (
     ExpenseCategoryInput,

@@ -3,13 +3,13 @@ from uuid import UUID
 
 from fastapi import Query
 
+from mizania.auth.dependencies import Accountant
 from mizania.core.pagination import Page, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.finance import income
 from mizania.finance.models import (
     OtherIncome,
 )
-from mizania.finance.router.dependencies import Accountant
 from mizania.finance.schemas.common import AmountTotal, CorrectionInput
 from mizania.finance.schemas.income import (
     IncomeEntry,

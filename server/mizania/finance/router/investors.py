@@ -3,13 +3,13 @@ from uuid import UUID
 
 from fastapi import Query
 
+from mizania.auth.dependencies import Accountant
 from mizania.core.pagination import Page, PageQuery, ResultPage, SearchPageQuery
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.finance import investors
 from mizania.finance.models import (
     InvestorTransaction,
 )
-from mizania.finance.router.dependencies import Accountant
 from mizania.finance.schemas.common import CorrectionInput
 from mizania.finance.schemas.investors import (
     CapitalTotals,

@@ -5,18 +5,14 @@ from uuid import UUID
 
 from fastapi import Query
 
-from mizania.auth.dependencies import require_permission
-from mizania.auth.permissions import Permission
+from mizania.auth.dependencies import ClientManager
 from mizania.clients.schemas import ClientQuery
-from mizania.core.actor import Actor
 from mizania.core.pagination import Page, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.loans import client_list, credit_profile
 from mizania.loans.schemas.outputs import ClientListItem, CreditProfile
 
 router = create_router("clients")
-
-ClientManager = Annotated[Actor, require_permission(Permission.MANAGE_CLIENTS)]
 
 
 @router.get("/clients", response_model=Page[ClientListItem])

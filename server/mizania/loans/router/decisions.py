@@ -1,11 +1,8 @@
 """A manager's actions on a loan. Each returns the loan as it is afterwards."""
 
-from typing import Annotated
 from uuid import UUID
 
-from mizania.auth.dependencies import require_permission
-from mizania.auth.permissions import Permission
-from mizania.core.actor import Actor
+from mizania.auth.dependencies import Approver
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.loans import credit_withdrawals, decisions, waivers
 from mizania.loans.detail import describe_loan
@@ -20,8 +17,6 @@ from mizania.loans.schemas.inputs import (
 from mizania.loans.schemas.outputs import LoanDetail
 
 router = create_router("loans")
-
-Approver = Annotated[Actor, require_permission(Permission.DECIDE_LOANS)]
 
 
 @router.post("/loans/{loan_id}/approve")

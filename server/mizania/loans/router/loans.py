@@ -3,9 +3,7 @@ from uuid import UUID
 
 from fastapi import Query
 
-from mizania.auth.dependencies import require_permission
-from mizania.auth.permissions import Permission
-from mizania.core.actor import Actor
+from mizania.auth.dependencies import Applicant, LoanViewer
 from mizania.core.pagination import Page, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.loans import activity, application, detail, summaries
@@ -24,9 +22,6 @@ from mizania.loans.schemas.outputs import (
 )
 
 router = create_router("loans")
-
-LoanViewer = Annotated[Actor, require_permission(Permission.VIEW_LOANS)]
-Applicant = Annotated[Actor, require_permission(Permission.APPLY_FOR_LOANS)]
 
 
 @router.get("/loans", response_model=Page[LoanSummary])

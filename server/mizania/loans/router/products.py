@@ -3,9 +3,7 @@ from uuid import UUID
 
 from fastapi import Query
 
-from mizania.auth.dependencies import Administrator, require_permission
-from mizania.auth.permissions import Permission
-from mizania.core.actor import Actor
+from mizania.auth.dependencies import Administrator, LoanViewer
 from mizania.core.pagination import Page, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.core.scope import get_in_scope
@@ -14,8 +12,6 @@ from mizania.loans.models import LoanProduct
 from mizania.loans.schemas.products import LoanProductDetail, LoanProductInput, LoanProductQuery
 
 router = create_router("loan products")
-
-LoanViewer = Annotated[Actor, require_permission(Permission.VIEW_LOANS)]
 
 
 @router.get("/loan-products", response_model=Page[LoanProductDetail])

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import Query
 
+from mizania.auth.dependencies import PaymentManager
 from mizania.core.pagination import Page, PageQuery, ResultPage
 from mizania.core.routing import DatabaseSession, create_router
 from mizania.paybill import held
@@ -12,7 +13,6 @@ from mizania.paybill.schemas import (
     HeldReceiptDismissalInput,
     ReviewCounts,
 )
-from mizania.payments.router import PaymentManager
 
 router = create_router("paybill")
 

@@ -1,7 +1,0 @@
-from typing import Annotated
-
-from mizania.auth.dependencies import require_permission
-from mizania.auth.permissions import Permission
-from mizania.core.actor import Actor
-
-HrActor = Annotated[Actor, require_permission(Permission.MANAGE_HR)]
