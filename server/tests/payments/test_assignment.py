@@ -153,3 +153,13 @@ def test_receipt_of_the_day_after_the_cutover_can_be_assigned(lender, clock):
     post_assignment(lender.accountant, ingest_receipt(lender, "unknown"), loan)
 
     assert lender.reload(loan).balance == 10_400
+
+
+def test_receipt_that_precedes_the_disbursement_repays_the_loan_on_that_day(lender, clock):
+    payment = ingest_receipt(lender, "unknown")
+    clock.move_to("2026-02-15")
+
+    post_assignment(lender.accountant, payment, lender.create_active_loan())
+
+    assert lender.get_account_balance(AccountKey.LOANS, as_of=date(2026, 2, 14)) == 0
+    assert lender.get_account_balance(AccountKey.LOANS, as_of=date(2026, 2, 15)) == 8000

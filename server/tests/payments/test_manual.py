@@ -5,6 +5,7 @@ from mizania.core.clock import get_now
 from mizania.ledger.models import AccountKey
 from mizania.messaging.models import SmsEvent, SmsMessage
 from tests.support.paybill import list_payments, send_receipt
+from tests.support.reports import import_loan
 from tests.support.threads import run_concurrently
 
 
@@ -103,3 +104,9 @@ def test_concurrent_requests_with_one_idempotency_key_create_one_payment(lender)
 
     assert [response.status_code for response in responses] == [201] * 5
     assert len(list_payments(lender)) == 1
+
+
+def test_payment_that_the_opening_balance_covers_is_refused(lender):
+    response = post_payment(lender, import_loan(lender, paid=5200))
+
+    assert response.json()["fieldErrors"] == {"paidAt": "payment_before_cutover"}

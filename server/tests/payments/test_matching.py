@@ -9,7 +9,9 @@ from mizania.ledger.models import AccountKey
 from mizania.loans.decisions import reject_loan, write_off_loan
 from mizania.loans.models import MatchState
 from mizania.payments.ingestion import ingest_receipts
+from tests.support.messaging import list_bodies
 from tests.support.paybill import build_receipt, ingest_receipt
+from tests.support.reports import import_loan
 
 
 @pytest.fixture
@@ -170,3 +172,9 @@ def count_ingestion_statements(lender, loan_count):
 
 def test_statement_count_does_not_grow_with_the_batch(lender):
     assert count_ingestion_statements(lender, 8) == count_ingestion_statements(lender, 2)
+
+
+def test_receipt_that_the_opening_balance_covers_sends_no_sms(lender):
+    ingest_receipt(lender, import_loan(lender, paid=5200).account_no)
+
+    assert list_bodies(lender, "payment_received") == []

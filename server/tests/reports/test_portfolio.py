@@ -155,3 +155,16 @@ def test_portfolio_at_any_date_equals_the_loans_account(http, clock, payments, a
 
     expected = lender.get_account_balance(AccountKey.LOANS, as_of=as_of)
     assert Decimal(report["portfolioOutstanding"]) == expected
+
+
+def test_loan_that_owes_only_a_penalty_has_no_principal_at_risk_here_or_on_home(lender, clock):
+    import_loan(lender, paid=15_600, penalty=300)
+    clock.move_to("2026-07-01")
+    lender.create_active_loan()
+    lender.admin.post("/jobs/daily")
+
+    report = get_report(lender, "portfolio-at-risk")
+    home = lender.accountant.get("/dashboard").json()
+
+    assert report["portfolioOutstanding"] == home["portfolioOutstanding"] == "12000.00"
+    assert report["par30Pct"] == home["par30Pct"] == "0"
