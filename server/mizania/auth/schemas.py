@@ -87,6 +87,7 @@ class UserQuery(SearchPageQuery):
 
 class UserSummary(ApiModel):
     id: UUID
+    institution_id: UUID
     name: str
     email: str
     role: Role

@@ -47,5 +47,6 @@ class BranchInput(ApiModel):
 
 class BranchSummary(ApiModel):
     id: UUID
+    institution_id: UUID
     name: str
     created_at: datetime

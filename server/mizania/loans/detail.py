@@ -68,6 +68,8 @@ def describe_loan(session: Session, actor: Actor, loan: Loan) -> LoanDetail:
 def _describe_installment(loan: Loan, installment: Installment, today: date) -> InstallmentDetail:
     return InstallmentDetail(
         **dict(PreviewInstallment.model_validate(installment)),
+        id=installment.id,
+        loan_id=loan.id,
         penalty=installment.penalty,
         penalty_waived=installment.penalty_waived,
         paid=installment.paid,

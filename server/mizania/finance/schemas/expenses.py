@@ -57,6 +57,7 @@ class ExpenseSummary(PostedRecordSummary):
     payee: str
     paid_from: CashAccount
     receipt_path: str | None
+    created_by: UUID | None
 
 
 class ExpenseDetail(ExpenseSummary):

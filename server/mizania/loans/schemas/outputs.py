@@ -77,6 +77,8 @@ class PreviewInstallment(ApiModel):
 
 
 class InstallmentDetail(PreviewInstallment):
+    id: str
+    loan_id: UUID
     penalty: Money = Field(description="Net of penaltyWaived")
     penalty_waived: Money
     paid: Money
