@@ -92,6 +92,19 @@ test('an accountant traces a closed month from its statement to an entry', async
   await expect(app.findControl(/^Bank/)).toContainText('3,000');
 });
 
+test('an administrator reopens a closed month', async ({ app, lender }) => {
+  await app.open(lender.admin);
+  await pressEach(app, 'More', 'Finance');
+  await recordRent(app);
+  await pressEach(app, /^Month end/, `Close ${monthName}`, 'Close month');
+
+  await app.press(`Reopen ${monthName}`);
+  await app.fill({ Reason: 'A late invoice' });
+  await app.press('Reopen month');
+
+  await app.expectText(`${monthName} is open again`);
+});
+
 test('an HR officer takes a new employee from their first day to a paid payslip', async ({
   app,
   lender,

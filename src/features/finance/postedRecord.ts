@@ -2,9 +2,10 @@
 import { z } from 'zod';
 import { useDefaultBranchId } from '@/features/branches/api';
 import { getToday } from '@/lib/dates';
-import { amountSchema, selectionSchema } from '@/lib/validation';
+import { amountSchema, cashAccountSchema, selectionSchema } from '@/lib/validation';
 
-export const cashAccountSchema = selectionSchema.pipe(z.enum(['cash', 'bank', 'mpesa']));
+/** For a field that starts with no account chosen. */
+export const cashAccountChoiceSchema = selectionSchema.pipe(cashAccountSchema);
 
 export const postedRecordSchema = z.object({
   amount: amountSchema,

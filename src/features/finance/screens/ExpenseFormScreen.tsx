@@ -18,12 +18,16 @@ import {
   useZodForm,
 } from '@/ui';
 import { useExpenseCategories, useRecordExpense } from '../api';
-import { cashAccountSchema, postedRecordSchema, usePostedRecordDefaults } from '../postedRecord';
+import {
+  cashAccountChoiceSchema,
+  postedRecordSchema,
+  usePostedRecordDefaults,
+} from '../postedRecord';
 
 const schema = postedRecordSchema.extend({
   categoryId: selectionSchema,
   payee: requireText(),
-  paidFrom: cashAccountSchema,
+  paidFrom: cashAccountChoiceSchema,
   receiptPath: attachmentSchema,
   note: allowText(),
 });

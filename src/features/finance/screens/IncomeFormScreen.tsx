@@ -15,11 +15,15 @@ import {
   useZodForm,
 } from '@/ui';
 import { useRecordOtherIncome } from '../api';
-import { cashAccountSchema, postedRecordSchema, usePostedRecordDefaults } from '../postedRecord';
+import {
+  cashAccountChoiceSchema,
+  postedRecordSchema,
+  usePostedRecordDefaults,
+} from '../postedRecord';
 
 const schema = postedRecordSchema.extend({
   description: requireText(),
-  receivedIn: cashAccountSchema,
+  receivedIn: cashAccountChoiceSchema,
 });
 
 export function IncomeFormScreen() {

@@ -17,12 +17,16 @@ import {
   useZodForm,
 } from '@/ui';
 import { useCashBalances, useRecordTransfer } from '../api';
-import { cashAccountSchema, postedRecordSchema, usePostedRecordDefaults } from '../postedRecord';
+import {
+  cashAccountChoiceSchema,
+  postedRecordSchema,
+  usePostedRecordDefaults,
+} from '../postedRecord';
 
 const schema = postedRecordSchema.extend({
-  fromAccount: cashAccountSchema,
+  fromAccount: cashAccountChoiceSchema,
   toBranchId: selectionSchema,
-  toAccount: cashAccountSchema,
+  toAccount: cashAccountChoiceSchema,
   note: allowText(),
 });
 

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/api/types';
 import { formatMonth, getToday } from '@/lib/dates';
-import { selectionSchema } from '@/lib/validation';
+import { cashAccountSchema, selectionSchema } from '@/lib/validation';
 import { CashAccountField, DateField, FormSheet, showToast, Text, useZodForm } from '@/ui';
 import { usePayPayrollRun } from '../api';
 
-const schema = z.object({ method: z.enum(['mpesa', 'cash', 'bank']), paidOn: selectionSchema });
+const schema = z.object({ method: cashAccountSchema, paidOn: selectionSchema });
 
 interface PayRunSheetProps {
   run: Schemas['PayrollRunDetail'];

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Schemas } from '@/api/types';
 import { BranchField } from '@/features/branches/components/BranchField';
 import {
-  cashAccountSchema,
+  cashAccountChoiceSchema,
   postedRecordSchema,
   usePostedRecordDefaults,
 } from '@/features/finance/postedRecord';
@@ -20,7 +20,10 @@ import {
 } from '@/ui';
 import { useRecordInvestorTransaction } from '../api';
 
-const schema = postedRecordSchema.extend({ account: cashAccountSchema, reference: allowText() });
+const schema = postedRecordSchema.extend({
+  account: cashAccountChoiceSchema,
+  reference: allowText(),
+});
 
 interface TransactionFormSheetProps {
   investor: Schemas['InvestorSummary'];
