@@ -1,8 +1,9 @@
-/** One institution's first loan, from sign-up to its first receipt, without `app.navigate`. */
+/** Whole jobs done by taps alone, without `app.navigate`. */
 import { randomUUID } from 'node:crypto';
 import testLogins from '../dev/test-logins.json';
 import { ApiUser } from './support/ApiUser';
 import type { AppDriver } from './support/AppDriver';
+import { getDateFromToday } from './support/dates';
 import { expect, test } from './support/fixtures';
 import { Lender } from './support/Lender';
 import { sendReceipt } from './support/paybill';
@@ -24,7 +25,6 @@ async function createInstitution(app: AppDriver, email: string) {
 async function addManager(app: AppDriver, email: string) {
   await app.press(/^Add a manager/);
   await app.fill({ 'Full name': 'Peter Ouma', Email: email, 'First password': password });
-  await app.press('Manager');
   await app.press('Save');
   await app.expectText('1 of 4 done');
 }
@@ -102,4 +102,22 @@ test('a new institution lends 12,000, and a receipt of 5,200 leaves 10,400', asy
   await sendReceipt(lender, { BillRefNumber: await app.findText(/^LN\d+$/).innerText() });
 
   await app.expectText(/^KES.10,400$/);
+});
+
+test("a promise noted on an overdue loan appears on the officer's Home", async ({
+  app,
+  lender,
+}) => {
+  await lender.createActiveLoan({ disbursedOn: getDateFromToday(-40) });
+  await app.open(await lender.createUser('officer'));
+
+  await app.press(/^1 overdue/);
+  await app.press('Add follow-up for Amina Otieno');
+  await app.press('Called');
+  await app.pickDate('Promised to pay by', getDateFromToday(3));
+  await app.press('Save');
+  await app.expectText('Follow-up saved');
+  await app.press('Back');
+
+  await app.expectText('1 promise to pay');
 });

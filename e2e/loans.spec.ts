@@ -1,8 +1,5 @@
+import { getDateFromToday } from './support/dates';
 import { expect, test } from './support/fixtures';
-
-function getDateDaysAgo(dayCount: number) {
-  return new Date(Date.now() - dayCount * 86_400_000).toISOString().slice(0, 10);
-}
 
 test('an application over the credit limit is blocked with a message', async ({ app, lender }) => {
   const [client] = await Promise.all([lender.createClient(), lender.createProduct()]);
@@ -72,7 +69,7 @@ test('the only approver is offered to add a user', async ({ app, lender }) => {
 });
 
 test('a waived penalty leaves the balance and joins the activity', async ({ app, lender }) => {
-  const loan = await lender.createActiveLoan({ disbursedOn: getDateDaysAgo(40) });
+  const loan = await lender.createActiveLoan({ disbursedOn: getDateFromToday(-40) });
   await app.open(lender.admin);
   await app.navigate('Loan', { loanId: loan.id });
 

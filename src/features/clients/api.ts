@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { api, pagination } from '@/api/client';
-import type { QueryOf } from '@/api/types';
+import type { QueryOf, Schemas } from '@/api/types';
 import { matchesSearch } from '@/offline/matchesSearch';
 import { useSavedList, useSavedRecord } from '@/offline/savedFallback';
 
@@ -33,7 +33,9 @@ export function useClient(clientId: string) {
   const result = api.useQuery('get', '/clients/{client_id}', {
     params: { path: { client_id: clientId } },
   });
-  return useSavedRecord(result, ({ clients }) => clients?.find(({ id }) => id === clientId));
+  return useSavedRecord(result, ({ clients }): Schemas['ClientDetail'] | undefined =>
+    clients?.find(({ id }) => id === clientId),
+  );
 }
 
 export function useCreateClient() {

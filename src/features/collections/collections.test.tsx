@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildRecord } from '../../../test/records';
-import { renderScreen } from '../../../test/render';
-import { createErrorResponse, server } from '../../../test/server';
+import { buildRecord } from '@test/records';
+import { renderScreen } from '@test/render';
+import { createErrorResponse, server } from '@test/server';
 
 function addOverdueLoan() {
   const loan = buildRecord('WorklistLoan', {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildRecord } from '../../../test/records';
-import { renderComponent, renderScreen } from '../../../test/render';
-import { createErrorResponse, server } from '../../../test/server';
+import { buildRecord } from '@test/records';
+import { renderComponent, renderScreen } from '@test/render';
+import { createErrorResponse, server } from '@test/server';
 import { SmsSheet } from './components/SmsSheet';
 
 const client = { id: 'client-1', fullName: 'Amina Otieno', phone: '+254712345678' };

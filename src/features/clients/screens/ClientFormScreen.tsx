@@ -6,7 +6,7 @@ import type { RouteProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { filterDrafts, useDrafts } from '@/offline/drafts';
 import { useSendOrSaveDraft } from '@/offline/useSendOrSaveDraft';
-import { QueryView, Screen, ScrollBody, showToast } from '@/ui';
+import { QueryScreen, showToast } from '@/ui';
 import { useClient, useCreateClient, useUpdateClient } from '../api';
 import { toClientFormInput, type ClientFormOutput } from '../clientForm';
 import { ClientForm } from '../components/ClientForm';
@@ -72,19 +72,16 @@ function EditClientForm({ clientId }: { clientId: string }) {
     navigation.goBack();
   }
 
-  // The form stays mounted when a later refetch fails, so that typed text is not lost.
-  return query.data ? (
-    <ClientForm
-      isBranchFixed
-      title={title}
-      defaultValues={toClientFormInput(query.data)}
-      onSubmit={updateClient}
-    />
-  ) : (
-    <Screen title={title}>
-      <ScrollBody>
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScrollBody>
-    </Screen>
+  return (
+    <QueryScreen title={title} query={query}>
+      {client => (
+        <ClientForm
+          isBranchFixed
+          title={title}
+          defaultValues={toClientFormInput(client)}
+          onSubmit={updateClient}
+        />
+      )}
+    </QueryScreen>
   );
 }

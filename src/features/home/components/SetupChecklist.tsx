@@ -3,19 +3,21 @@ import type { Schemas } from '@/api/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { MenuRow, RowGroup, Section } from '@/ui';
 
-const steps = {
-  loan_product: { route: 'LoanProductForm', icon: 'tag-outline' },
-  second_user: { route: 'UserForm', icon: 'account-tie-outline' },
-  paybill: { route: 'PaybillSettings', icon: 'cellphone-arrow-down' },
-  first_client: { route: 'ClientForm', icon: 'account-plus-outline' },
-} as const;
-
 export function SetupChecklist({ items }: { items: Schemas['SetupItem'][] }) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   if (items.length === 0) {
     return null;
   }
+  const rowsByStep = {
+    loan_product: { icon: 'tag-outline', onPress: () => navigate('LoanProductForm') },
+    second_user: {
+      icon: 'account-tie-outline',
+      onPress: () => navigate('UserForm', { role: 'manager' }),
+    },
+    paybill: { icon: 'cellphone-arrow-down', onPress: () => navigate('PaybillSettings') },
+    first_client: { icon: 'account-plus-outline', onPress: () => navigate('ClientForm') },
+  } as const;
   const remainingItems = items.filter(item => !item.done);
   const doneCount = items.length - remainingItems.length;
   return (
@@ -27,10 +29,9 @@ export function SetupChecklist({ items }: { items: Schemas['SetupItem'][] }) {
         {remainingItems.map(({ step }) => (
           <MenuRow
             key={step}
+            {...rowsByStep[step]}
             label={t(`home.setup.${step}.label`)}
             description={t(`home.setup.${step}.description`)}
-            icon={steps[step].icon}
-            onPress={() => navigate(steps[step].route)}
           />
         ))}
       </RowGroup>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { Chip, ChipBar, Field } from '@/ui';
 import { useSmsTemplates } from '../api';
+import { getTemplateName } from '../descriptions';
 
 /** Staff do not confirm payments or disbursements by hand. */
 const SELECTABLE_EVENTS: Schemas['SmsEvent'][] = ['due_soon', 'missed', 'custom'];
@@ -19,7 +20,7 @@ export function TemplateChips({ onSelect }: { onSelect: (body: string) => void }
         {templates.map(template => (
           <Chip
             key={template.id}
-            label={template.name ?? t(`messaging.events.${template.event}`)}
+            label={getTemplateName(template)}
             onPress={() => onSelect(template.body)}
           />
         ))}

@@ -8,6 +8,7 @@ import { ConfirmationSheet, FormScreen, Notice, showToast, TextField, useZodForm
 import { useCreateSmsTemplate, useDeleteSmsTemplate, useUpdateSmsTemplate } from '../api';
 import { SmsBodyField } from '../components/SmsBodyField';
 import { ExampleSmsPreview } from '../components/SmsPreview';
+import { getTemplateName } from '../descriptions';
 import { smsBodySchema } from '../smsBody';
 
 const schema = z.object({ name: requireText(), body: smsBodySchema });
@@ -17,9 +18,7 @@ export function SmsTemplateFormScreen({ route }: RouteProps<'SmsTemplateForm'>) 
   const event = template?.event ?? 'custom';
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const title = template
-    ? (template.name ?? t(`messaging.events.${event}`))
-    : t('messaging.templates.new');
+  const title = template ? getTemplateName(template) : t('messaging.templates.new');
   const form = useZodForm(schema, { name: template ? title : '', body: template?.body ?? '' });
   const creation = useCreateSmsTemplate();
   const update = useUpdateSmsTemplate();

@@ -18,6 +18,7 @@ import {
 } from '@/ui';
 import { useSmsSettings, useSmsTemplates, useUpdateSmsSettings } from '../api';
 import { SmsNotConfiguredNotice } from '../components/SmsNotConfiguredNotice';
+import { getTemplateName } from '../descriptions';
 
 type Template = Schemas['SmsTemplateSummary'];
 
@@ -96,7 +97,6 @@ function LanguageSection() {
 }
 
 function TemplateRows({ templates }: { templates: Template[] }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <RowGroup>
@@ -104,7 +104,7 @@ function TemplateRows({ templates }: { templates: Template[] }) {
         <MenuRow
           key={template.id}
           icon={iconsByEvent[template.event]}
-          label={template.name ?? t(`messaging.events.${template.event}`)}
+          label={getTemplateName(template)}
           description={template.body}
           onPress={() => navigation.navigate('SmsTemplateForm', { template })}
         />

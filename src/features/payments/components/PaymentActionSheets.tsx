@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { LoanPickerSheet } from '@/features/loans/components/LoanPickerSheet';
 import { MenuSheet } from '@/ui';
-import { describePayment } from '../labels';
+import { describePayment } from '../descriptions';
 import { AssignSheet, MoveSheet, type TargetLoan } from './assignmentSheets';
 import { RefundSheet, ReverseSheet } from './reversalSheets';
 

@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/types';
 import { formatTime } from '@/lib/dates';
 import { RecordCard, StateBadge } from '@/ui';
-import { formatAccountRef, getPayerTitle, getSourceName } from '../labels';
+import { formatAccountRef, getPayerTitle, getSourceName } from '../descriptions';
 import { PaymentIcon } from './PaymentIcon';
 
 interface PaymentCardProps {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { formatInstant, formatRelativeDate } from '@/lib/dates';
 import { Card, Column, Money, Row, StateBadge, Text } from '@/ui';
-import { formatAccountRef, getPayerTitle } from '../labels';
+import { formatAccountRef, getPayerTitle } from '../descriptions';
 import { PaymentIcon } from './PaymentIcon';
 
 export function PaymentHeadline({ payment }: { payment: Schemas['PaymentDetail'] }) {

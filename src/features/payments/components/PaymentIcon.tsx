@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { getStateTone, IconTile } from '@/ui';
-import { iconsBySource } from '../labels';
+import { iconsBySource } from '../descriptions';
 
 interface PaymentIconProps {
   payment: Pick<Schemas['PaymentDetail'], 'source' | 'matchState'>;

@@ -4,7 +4,7 @@ import { formatRelativeDate } from '@/lib/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { EmptyState, PagedSection, RecordRow, StateBadge } from '@/ui';
 import { usePayments } from '../api';
-import { getSourceName } from '../labels';
+import { getSourceName } from '../descriptions';
 import { PaymentIcon } from './PaymentIcon';
 
 interface PaymentsSectionProps {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { Card, KeyValue, Section } from '@/ui';
-import { formatPayerPhone, getSourceName } from '../labels';
+import { formatPayerPhone, getSourceName } from '../descriptions';
 
 export function ReceiptFacts({ payment }: { payment: Schemas['PaymentDetail'] }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { Schemas } from '@/api/types';
 import { describeLoan } from '@/features/loans/descriptions';
 import { Card, ConfirmationSheet, ReasonSheet, showToast } from '@/ui';
 import { useAssignPayment, useMovePayment } from '../api';
-import { describePayment } from '../labels';
+import { describePayment } from '../descriptions';
 import { LoanBalanceRow } from './LoanBalanceRow';
 
 export type TargetLoan = Pick<

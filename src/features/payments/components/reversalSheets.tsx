@@ -12,7 +12,7 @@ import {
   useZodForm,
 } from '@/ui';
 import { useRefundPayment, useReversePayment } from '../api';
-import { describePayment } from '../labels';
+import { describePayment } from '../descriptions';
 
 interface ReversalSheetProps {
   payment: Schemas['PaymentDetail'];

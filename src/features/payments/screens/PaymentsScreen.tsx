@@ -27,7 +27,7 @@ import { usePayments, useReviewCounts } from '../api';
 import { PaymentCard } from '../components/PaymentCard';
 import { RecordPaymentSheet } from '../components/RecordPaymentSheet';
 import { UnmatchedSummary } from '../components/UnmatchedSummary';
-import { getSourceName } from '../labels';
+import { getSourceName } from '../descriptions';
 
 type Payment = Schemas['PaymentListItem'];
 type Tab = keyof typeof tabs;

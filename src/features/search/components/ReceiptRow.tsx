@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { PaymentIcon } from '@/features/payments/components/PaymentIcon';
-import { getPayerTitle } from '@/features/payments/labels';
+import { getPayerTitle } from '@/features/payments/descriptions';
 import { formatRelativeDate } from '@/lib/dates';
 import { RecordCard, RecordRow, StateBadge, type RecordRowProps } from '@/ui';
 

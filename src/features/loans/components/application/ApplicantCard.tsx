@@ -18,6 +18,7 @@ export function ApplicantCard({ clientId, onChange }: ApplicantCardProps) {
   const canControlCredit = usePermission('control_credit');
   const clientQuery = useClient(clientId);
   const { data: profile } = useCreditProfile(clientId);
+  const hasNoLimit = profile?.canBorrow && isZero(profile.creditLimit);
   const [isSettingLimit, setIsSettingLimit] = useState(false);
   const limitAction = { label: t('loans.credit.setLimit'), onPress: () => setIsSettingLimit(true) };
   return (
@@ -29,7 +30,7 @@ export function ApplicantCard({ clientId, onChange }: ApplicantCardProps) {
               leading={<Avatar name={client.fullName} photoPath={client.photoPath} />}
               label={client.fullName}
               description={
-                profile?.canBorrow
+                profile?.canBorrow && !hasNoLimit
                   ? t('loans.application.canBorrow', { amount: profile.availableLimit })
                   : undefined
               }
@@ -41,7 +42,7 @@ export function ApplicantCard({ clientId, onChange }: ApplicantCardProps) {
       {profile && !profile.canBorrow && (
         <Notice tone="danger" message={t('loans.errors.client_cannot_borrow')} />
       )}
-      {profile?.canBorrow && isZero(profile.creditLimit) && (
+      {hasNoLimit && (
         <Notice
           tone="warning"
           message={t('loans.credit.noLimit')}

@@ -27,7 +27,7 @@ export function LoanNotice({ loan }: { loan: Schemas['LoanDetail'] }) {
   }
   const addUser = {
     label: t('loans.unavailable.addUser'),
-    onPress: () => navigation.navigate('UserForm'),
+    onPress: () => navigation.navigate('UserForm', { role: 'manager' }),
   };
   return (
     <Notice
