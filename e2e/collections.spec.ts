@@ -1,11 +1,6 @@
+import { getLocalDate } from './support/dates';
 import { expect, test } from './support/fixtures';
 import type { Lender } from './support/Lender';
-
-function getLocalDate(lender: Lender, dayOffset: number) {
-  const { utcOffsetMinutes } = lender.admin.session.user.institution;
-  const milliseconds = Date.now() + (utcOffsetMinutes + dayOffset * 24 * 60) * 60_000;
-  return new Date(milliseconds).toISOString().slice(0, 10);
-}
 
 /** Its first installment of 5,200 was due yesterday, with no grace days. */
 async function createLoanDueYesterday(lender: Lender, client = null) {

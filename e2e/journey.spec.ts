@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import testLogins from '../dev/test-logins.json';
 import { ApiUser } from './support/ApiUser';
 import type { AppDriver } from './support/AppDriver';
-import { getDateFromToday } from './support/dates';
+import { getLocalDate } from './support/dates';
 import { expect, test } from './support/fixtures';
 import { Lender } from './support/Lender';
 import { sendReceipt } from './support/paybill';
@@ -108,13 +108,13 @@ test("a promise noted on an overdue loan appears on the officer's Home", async (
   app,
   lender,
 }) => {
-  await lender.createActiveLoan({ disbursedOn: getDateFromToday(-40) });
+  await lender.createActiveLoan({ disbursedOn: getLocalDate(lender, -40) });
   await app.open(await lender.createUser('officer'));
 
   await app.press(/^1 overdue/);
   await app.press('Add follow-up for Amina Otieno');
   await app.press('Called');
-  await app.pickDate('Promised to pay by', getDateFromToday(3));
+  await app.pickDate('Promised to pay by', getLocalDate(lender, 3));
   await app.press('Save');
   await app.expectText('Follow-up saved');
   await app.press('Back');

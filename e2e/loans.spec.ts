@@ -1,4 +1,4 @@
-import { getDateFromToday } from './support/dates';
+import { getLocalDate } from './support/dates';
 import { expect, test } from './support/fixtures';
 
 test('an application over the credit limit is blocked with a message', async ({ app, lender }) => {
@@ -69,7 +69,7 @@ test('the only approver is offered to add a user', async ({ app, lender }) => {
 });
 
 test('a waived penalty leaves the balance and joins the activity', async ({ app, lender }) => {
-  const loan = await lender.createActiveLoan({ disbursedOn: getDateFromToday(-40) });
+  const loan = await lender.createActiveLoan({ disbursedOn: getLocalDate(lender, -40) });
   await app.open(lender.admin);
   await app.navigate('Loan', { loanId: loan.id });
 

@@ -1,6 +1,8 @@
-const MILLISECONDS_PER_DAY = 86_400_000;
+import type { Lender } from './Lender';
 
-/** The UTC date `dayCount` days from now, which is negative for a past date. */
-export function getDateFromToday(dayCount: number) {
-  return new Date(Date.now() + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+/** The date `dayOffset` days from today in the institution's timezone. */
+export function getLocalDate(lender: Lender, dayOffset: number) {
+  const { utcOffsetMinutes } = lender.admin.session.user.institution;
+  const milliseconds = Date.now() + (utcOffsetMinutes + dayOffset * 24 * 60) * 60_000;
+  return new Date(milliseconds).toISOString().slice(0, 10);
 }
