@@ -1,5 +1,7 @@
 """The production entry point of the API: `uvicorn mizania.main:app`."""
 
+import gc
+
 from mizania.api import create_app
 from mizania.core.logs import configure_logging
 from mizania.core.settings import Settings, load_settings
@@ -8,3 +10,6 @@ from mizania.integrations import create_integrations
 settings = load_settings(Settings)
 configure_logging(settings.log_level)
 app = create_app(settings, create_integrations())
+
+# Otherwise each full garbage collection walks every module and route, and pauses all requests.
+gc.freeze()

@@ -259,13 +259,10 @@ def upgrade() -> None:
         op.f("ix_loans_branch_id_state_id"), "loans", ["branch_id", "state", "id"], unique=False
     )
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    op.create_index(
-        "ix_loans_account_key_trigrams",
-        "loans",
-        ["account_key"],
-        postgresql_using="gin",
-        postgresql_ops={"account_key": "gin_trgm_ops"},
-    )
+    op.execute("""
+        CREATE INDEX ix_loans_account_key_substrings ON loans
+        USING gin (upper(account_key) gin_trgm_ops)
+    """)
     op.create_index(op.f("ix_loans_client_id"), "loans", ["client_id"], unique=False)
     op.create_index(
         op.f("ix_loans_institution_id_id"), "loans", ["institution_id", "id"], unique=False

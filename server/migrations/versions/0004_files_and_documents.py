@@ -37,14 +37,14 @@ def _add_client_search() -> None:
     for prefix in (["institution_id"], ["institution_id", "status"], ["branch_id"]):
         columns = [*prefix, "search_name", "id"]
         op.create_index(f"ix_clients_{'_'.join(columns)}", "clients", columns)
-    for column in ("search_name", "national_id", "phone"):
-        op.create_index(
-            f"ix_clients_{column}_trigrams",
-            "clients",
-            [column],
-            postgresql_using="gin",
-            postgresql_ops={column: "gin_trgm_ops"},
-        )
+    op.execute("""
+        CREATE INDEX ix_clients_search_name_trigrams ON clients USING gin (search_name gin_trgm_ops)
+    """)
+    for column in ("national_id", "phone"):
+        op.execute(f"""
+            CREATE INDEX ix_clients_{column}_substrings ON clients
+            USING gin (upper({column}) gin_trgm_ops)
+        """)
 
 
 def _create_files() -> None:

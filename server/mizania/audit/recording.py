@@ -6,21 +6,25 @@ An action is `<entity>.<past participle>`, such as `loan.approved`. A column dec
 
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
-from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from mizania.audit.models import AuditLog
 from mizania.core.actor import Actor
+from mizania.core.bulk import insert_rows
 from mizania.core.models import Record
 
 NOT_AUDITED = {"audited": False}
 
 _BOOKKEEPING_COLUMNS = {"id", "institution_id", "created_at"}
+
+# Column names are few, and a bulk change converts each of them for every row.
+_convert_to_camel = cache(to_camel)
 
 RecordT = TypeVar("RecordT", bound=Record)
 
@@ -91,8 +95,7 @@ def log_changes(session: Session, actor: Actor, changes: Iterable[Change]) -> No
         }
         for change in changes
     ]
-    if rows:
-        session.connection().execute(insert(AuditLog), rows)
+    insert_rows(session, AuditLog, rows)
 
 
 def _read_values(record: Record) -> dict[str, object]:
@@ -110,4 +113,4 @@ def _filter_audited_names(record: Record, names: Iterable[str]) -> list[str]:
 
 
 def _convert_to_json(values: Mapping[str, object]) -> dict[str, Any]:
-    return {to_camel(name): to_jsonable_python(value) for name, value in values.items()}
+    return {_convert_to_camel(name): to_jsonable_python(value) for name, value in values.items()}

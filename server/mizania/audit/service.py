@@ -1,6 +1,7 @@
 """Reads the audit log, newest first."""
 
 from datetime import timedelta
+from functools import partial
 
 from sqlalchemy import Select
 from sqlalchemy.orm import Session
@@ -12,36 +13,30 @@ from mizania.audit.schemas import AuditEntry, AuditFilter, AuditQuery
 from mizania.core.actor import Actor
 from mizania.core.clock import check_date_range, get_start_of_day
 from mizania.core.exports.document import Table
-from mizania.core.pagination import ResultPage, fetch_page
+from mizania.core.pagination import PageQuery, ResultPage, fetch_page, iterate_pages
 from mizania.core.scope import select_in_scope
 
 EXPORT_BATCH_SIZE = 1000
 
 
 def list_audit_entries(session: Session, actor: Actor, query: AuditQuery) -> ResultPage[AuditEntry]:
-    page = fetch_page(
-        session,
-        _select_logs(actor, query),
-        query,
-        order_by=[AuditLog.created_at, AuditLog.id],
-        descending=True,
-    )
-    return ResultPage(describe_logs(session, page.items), page.next_cursor)
+    return _fetch_entries(_select_logs(actor, query), session, query)
 
 
 def build_audit_table(session: Session, actor: Actor, filters: AuditFilter) -> Table:
     """Return one row for each changed field."""
-    statement = _select_logs(actor, filters).order_by(
-        AuditLog.created_at.desc(), AuditLog.id.desc()
-    )
-    batches = session.scalars(statement.execution_options(yield_per=EXPORT_BATCH_SIZE)).partitions()
-    rows = (
-        row
-        for logs in batches
-        for entry in describe_logs(session, logs)
-        for row in build_export_rows(entry, actor.timezone)
-    )
+    fetch = partial(_fetch_entries, _select_logs(actor, filters))
+    entries = iterate_pages(session.get_bind(), fetch, page_size=EXPORT_BATCH_SIZE)
+    rows = (row for entry in entries for row in build_export_rows(entry, actor.timezone))
     return Table(EXPORT_COLUMNS, rows)
+
+
+def _fetch_entries(
+    statement: Select[AuditLog], session: Session, query: PageQuery
+) -> ResultPage[AuditEntry]:
+    order_by = [AuditLog.created_at, AuditLog.id]
+    page = fetch_page(session, statement, query, order_by=order_by, descending=True)
+    return ResultPage(describe_logs(session, page.items), page.next_cursor)
 
 
 def _select_logs(actor: Actor, filters: AuditFilter) -> Select[AuditLog]:

@@ -6,7 +6,7 @@ from sqlalchemy import Computed, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from mizania.audit.recording import NOT_AUDITED
-from mizania.core.models import BranchRecord, UserId
+from mizania.core.models import BranchRecord, UserId, create_substring_index
 from mizania.core.money import ZERO
 from mizania.institutions.models import Branch
 
@@ -17,15 +17,6 @@ class ClientStatus(StrEnum):
     CLOSED = "closed"
 
 
-def _create_substring_index(column: str) -> Index:
-    return Index(
-        f"ix_clients_{column}_trigrams",
-        column,
-        postgresql_using="gin",
-        postgresql_ops={column: "gin_trgm_ops"},
-    )
-
-
 class Client(BranchRecord):
     __tablename__ = "clients"
     __table_args__ = (
@@ -33,9 +24,14 @@ class Client(BranchRecord):
         Index(None, "institution_id", "search_name", "id"),
         Index(None, "institution_id", "status", "search_name", "id"),
         Index(None, "branch_id", "search_name", "id"),
-        _create_substring_index("search_name"),
-        _create_substring_index("national_id"),
-        _create_substring_index("phone"),
+        Index(
+            "ix_clients_search_name_trigrams",
+            "search_name",
+            postgresql_using="gin",
+            postgresql_ops={"search_name": "gin_trgm_ops"},
+        ),
+        create_substring_index("clients", "national_id"),
+        create_substring_index("clients", "phone"),
     )
 
     full_name: Mapped[str]

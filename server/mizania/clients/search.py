@@ -16,7 +16,7 @@ def build_client_search_filter(text: str) -> ColumnElement[bool]:
     """Match clients by any parts of the name, or by part of the national ID or phone number."""
     conditions = [build_words_filter(Client.search_name, text)]
     if any(character.isdigit() for character in text):
-        conditions.append(Client.national_id.contains(normalize_reference(text), autoescape=True))
+        conditions.append(build_substring_filter(Client.national_id, text))
         if _PHONE_FRAGMENT.fullmatch(text):
             conditions.append(_build_phone_filter(text))
     return or_(*conditions)
@@ -31,6 +31,11 @@ def build_words_filter(folded_column: SQLColumnExpression[str], text: str) -> Co
     )
 
 
+def build_substring_filter(column: SQLColumnExpression[str], text: str) -> ColumnElement[bool]:
+    """Match references that contain `text`, in the form that `create_substring_index` indexes."""
+    return func.upper(column).contains(normalize_reference(text), autoescape=True)
+
+
 def _escape_wildcards(word: str) -> str:
     return re.sub(f"[%_{_LIKE_ESCAPE}]", rf"{_LIKE_ESCAPE}\g<0>", word)
 
@@ -41,4 +46,4 @@ def _build_phone_filter(text: str) -> ColumnElement[bool]:
     digits = re.sub(r"\D", "", text)
     # A leading 0 is either the trunk prefix, which E.164 omits, or a digit within the number.
     spellings = {digits, re.sub("^0", "254", digits)}
-    return or_(*(Client.phone.contains(spelling) for spelling in sorted(spellings)))
+    return or_(*(build_substring_filter(Client.phone, spelling) for spelling in sorted(spellings)))

@@ -12,12 +12,12 @@ from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, load_only
 
 from mizania.collections.models import LatestReminder, ReminderRule
 from mizania.collections.reminder_rules import get_reminder_rule
 from mizania.core.actor import Actor
+from mizania.core.bulk import build_bulk_insert
 from mizania.core.scope import build_scope_filter
 from mizania.loans.models import Installment, Loan
 from mizania.loans.position import OPEN_STATES, InstallmentStatus
@@ -126,10 +126,10 @@ def _claim_reminders(
         }
         for reminder in reminders
     ]
-    statement = insert(LatestReminder)
+    statement = build_bulk_insert(LatestReminder, rows)
     upsert = statement.on_conflict_do_update(
         index_elements=[LatestReminder.loan_id, LatestReminder.event],
         set_={"scheduled_on": statement.excluded.scheduled_on},
         where=LatestReminder.scheduled_on < statement.excluded.scheduled_on,
     )
-    return session.connection().scalars(upsert.returning(LatestReminder.loan_id), rows).all()
+    return session.connection().scalars(upsert.returning(LatestReminder.loan_id)).all()

@@ -6,7 +6,17 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Numeric, Text
+from sqlalchemy import (
+    DateTime,
+    Enum,
+    ForeignKey,
+    Index,
+    MetaData,
+    Numeric,
+    Text,
+    func,
+    literal_column,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from uuid_utils.compat import uuid7
@@ -20,6 +30,20 @@ UserId = Annotated[UUID, mapped_column(ForeignKey("staff_users.id"))]
 def generate_id() -> UUID:
     """Return a time-ordered UUID, so that new rows are appended to their indexes."""
     return uuid7()
+
+
+def create_substring_index(table: str, column: str) -> Index:
+    """Index `upper(column)` for LIKE patterns that start with a wildcard.
+
+    PostgreSQL would use a trigram index of the plain column for `=` too, at a hundred times the
+    cost of a B-tree.
+    """
+    return Index(
+        f"ix_{table}_{column}_substrings",
+        func.upper(literal_column(column)).label(column),
+        postgresql_using="gin",
+        postgresql_ops={column: "gin_trgm_ops"},
+    )
 
 
 def _list_enum_values(enum_class: type[StrEnum]) -> list[str]:

@@ -1,13 +1,13 @@
 """Keyset pagination: a deep page costs the same as the first."""
 
 import base64
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import Connection, Engine, Select, SQLColumnExpression, tuple_
 from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
@@ -76,6 +76,28 @@ def fetch_page(
     page_rows = rows[: query.limit]
     next_cursor = _encode_cursor(page_rows[-1][1:]) if len(rows) > query.limit else None
     return ResultPage([row[0] for row in page_rows], next_cursor)
+
+
+def iterate_pages(
+    bind: Engine | Connection,
+    fetch: Callable[[Session, PageQuery], ResultPage[ItemT]],
+    *,
+    page_size: int,
+) -> Iterator[ItemT]:
+    """Yield the items of every page, each page fetched in a session of its own.
+
+    No connection is held between pages, so a download may read them at its own pace, after its
+    request's transaction has ended.
+    """
+    # Not validated, because `page_size` may exceed what a request can ask for.
+    query = PageQuery.model_construct(limit=page_size)
+    while True:
+        with Session(bind) as session:
+            page = fetch(session, query)
+        yield from page.items
+        if page.next_cursor is None:
+            return
+        query.cursor = page.next_cursor
 
 
 def _encode_cursor(values: Sequence[object]) -> str:

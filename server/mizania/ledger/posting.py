@@ -6,10 +6,10 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import insert
 from sqlalchemy.orm import Session, selectinload
 
 from mizania.core.actor import Actor
+from mizania.core.bulk import insert_rows
 from mizania.core.models import generate_id
 from mizania.core.scope import select_in_scope
 from mizania.ledger.chart import get_account_id
@@ -67,8 +67,8 @@ def post_entries(
         ]
     if entry_rows:
         session.flush()
-        session.connection().execute(insert(JournalEntry), entry_rows)
-        session.connection().execute(insert(JournalLine), line_rows)
+        insert_rows(session, JournalEntry, entry_rows)
+        insert_rows(session, JournalLine, line_rows)
 
 
 def cancel_entries(session: Session, actor: Actor, period: OpenPeriod, source_id: UUID) -> None:

@@ -7,12 +7,12 @@ call `recompute_loans`.
 from collections.abc import Mapping, Sequence
 from datetime import date
 
-from sqlalchemy import insert
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.attributes import flag_modified
 
 from mizania.audit.recording import Change, log_changes
 from mizania.core.actor import Actor
+from mizania.core.bulk import insert_rows
 from mizania.events.publishing import LiveEvent, publish_events
 from mizania.ledger.models import AccountKey
 from mizania.ledger.periods import OpenPeriod
@@ -52,7 +52,7 @@ def recompute_loans(
             allocation_rows.append(_build_allocation_row(stored.loan, key, split, posting_date))
     session.flush()
     if allocation_rows:
-        session.connection().execute(insert(Allocation), allocation_rows)
+        insert_rows(session, Allocation, allocation_rows)
         post_entries(session, actor, period, entries)
     state_changes = {
         loan: previous_states[loan.id] for loan in loans if loan.state != previous_states[loan.id]

@@ -5,10 +5,9 @@ from sqlalchemy.orm import Session, selectinload
 
 from mizania.auth.permissions import Permission, has_permission
 from mizania.clients.models import Client
-from mizania.clients.search import build_client_search_filter
+from mizania.clients.search import build_client_search_filter, build_substring_filter
 from mizania.core.actor import Actor
 from mizania.core.pagination import ResultPage, fetch_page
-from mizania.core.references import normalize_reference
 from mizania.core.scope import build_scope_filter
 from mizania.loans.models import Loan
 from mizania.loans.schemas.inputs import LoanFilter, LoanQuery
@@ -88,7 +87,7 @@ def build_loan_search_filter(actor: Actor, search: str) -> ColumnElement[bool]:
     return Loan.id.in_(
         union(
             loan_ids.where(Loan.client_id.in_(client_ids)),
-            loan_ids.where(Loan.account_key.contains(normalize_reference(search), autoescape=True)),
+            loan_ids.where(build_substring_filter(Loan.account_key, search)),
         )
     )
 

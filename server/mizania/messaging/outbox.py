@@ -4,11 +4,12 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, insert, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from mizania.clients.models import Client
 from mizania.core.actor import Actor
+from mizania.core.bulk import insert_rows
 from mizania.institutions.models import Institution
 from mizania.messaging.models import SmsEvent, SmsMessage, SmsSettings, SmsTemplate
 from mizania.messaging.placeholders import LoanFigures, fill_placeholders
@@ -87,5 +88,4 @@ def queue_messages(
         }
         for message in messages
     ]
-    if rows:
-        session.connection().execute(insert(SmsMessage), rows)
+    insert_rows(session, SmsMessage, rows)

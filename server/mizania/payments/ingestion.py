@@ -8,11 +8,11 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from mizania.audit.recording import Change, log_changes
 from mizania.core.actor import Actor
+from mizania.core.bulk import build_bulk_insert
 from mizania.core.clock import get_now, to_local_date
 from mizania.core.scope import build_scope_filter
 from mizania.institutions.lookup import get_first_branch
@@ -25,13 +25,6 @@ from mizania.payments.matching import CandidateLoans, lock_candidate_loans
 from mizania.payments.notifications import publish_payment_states, queue_payment_messages
 from mizania.payments.unmatched_entries import build_arrival_entry
 
-_INSERT_PAYMENTS = (
-    insert(Payment)
-    .on_conflict_do_nothing(index_elements=["institution_id", "source", "receipt_no"])
-    .returning(Payment)
-    # Otherwise rows with and without a `loan_id` are inserted by separate statements.
-    .execution_options(render_nulls=True)
-)
 _AUDITED_COLUMNS = ("receipt_no", "amount", "paid_at", "match_state", "loan_id")
 
 
@@ -153,7 +146,10 @@ def _insert_payments(session: Session, actor: Actor, matches: Sequence[Match]) -
         }
         for receipt, loan in matches
     ]
-    payments = list(session.scalars(_INSERT_PAYMENTS, rows))
+    statement = build_bulk_insert(Payment, rows).on_conflict_do_nothing(
+        index_elements=["institution_id", "source", "receipt_no"]
+    )
+    payments = list(session.scalars(statement.returning(Payment)))
     changes = [
         Change(
             "payment.received",

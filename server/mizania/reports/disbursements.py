@@ -11,7 +11,7 @@ from sqlalchemy.orm import Bundle, Session
 from mizania.clients.models import Client
 from mizania.core.actor import Actor
 from mizania.core.money import sum_amounts
-from mizania.core.pagination import PageQuery, ResultPage, fetch_page
+from mizania.core.pagination import PageQuery, ResultPage, fetch_page, iterate_pages
 from mizania.core.schemas import ApiModel, Money
 from mizania.core.scope import build_scope_filter
 from mizania.institutions.models import Branch
@@ -105,9 +105,14 @@ def list_disbursed_loans(
 def iterate_disbursed_loans(
     session: Session, actor: Actor, scope: ReportScope
 ) -> Iterator[DisbursedLoan]:
-    statement = _select_loans(actor, scope).order_by(Loan.disbursed_on, Loan.id)
-    rows = session.scalars(statement.execution_options(yield_per=_FETCH_SIZE))
-    yield from map(DisbursedLoan.model_validate, rows)
+    """Yield every loan, oldest first."""
+    statement = _select_loans(actor, scope)
+
+    def fetch_loans(page_session: Session, page: PageQuery) -> ResultPage[Any]:
+        return fetch_page(page_session, statement, page, order_by=[Loan.disbursed_on, Loan.id])
+
+    rows = iterate_pages(session.get_bind(), fetch_loans, page_size=_FETCH_SIZE)
+    return map(DisbursedLoan.model_validate, rows)
 
 
 def _build_filter(actor: Actor, scope: ReportScope) -> ColumnElement[bool]:

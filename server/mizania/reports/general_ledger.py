@@ -3,14 +3,15 @@
 from collections.abc import Iterator
 from datetime import date
 from decimal import Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Bundle, Session
 
 from mizania.core.actor import Actor
 from mizania.core.money import ZERO, sum_amounts
+from mizania.core.pagination import PageQuery, ResultPage, fetch_page, iterate_pages
 from mizania.core.schemas import ApiModel, Money
 from mizania.core.scope import build_scope_filter, get_in_scope
 from mizania.institutions.models import Branch
@@ -86,17 +87,20 @@ def compute_general_ledger(
 def iterate_ledger_lines(
     session: Session, actor: Actor, scope: ReportScope, account_id: UUID
 ) -> Iterator[LedgerLine]:
-    """Yield the account's lines in the period, oldest first, from a server-side cursor."""
+    """Yield the account's lines in the period, oldest first."""
+    line: Bundle[Any] = Bundle(
+        "line",
+        JournalLine.date,
+        JournalEntry.id,
+        JournalEntry.kind,
+        JournalEntry.description,
+        Payment.receipt_no,
+        Branch.name,
+        JournalLine.amount,
+    )
     statement = (
-        select(
-            JournalLine.date,
-            JournalEntry.id,
-            JournalEntry.kind,
-            JournalEntry.description,
-            Payment.receipt_no,
-            Branch.name,
-            JournalLine.amount,
-        )
+        select(line)
+        .select_from(JournalLine)
         .join(JournalEntry, JournalEntry.id == JournalLine.entry_id)
         .join(Branch, Branch.id == JournalLine.branch_id)
         .outerjoin(Payment, Payment.id == JournalEntry.source_id)
@@ -105,10 +109,15 @@ def iterate_ledger_lines(
             JournalLine.account_id == account_id,
             JournalLine.date.between(scope.start, scope.end),
         )
-        .order_by(JournalLine.date, JournalLine.id)
-        .execution_options(yield_per=_FETCH_SIZE)
     )
-    yield from map(LedgerLine._make, session.connection().execute(statement))
+
+    def fetch_lines(page_session: Session, page: PageQuery) -> ResultPage[Any]:
+        return fetch_page(
+            page_session, statement, page, order_by=[JournalLine.date, JournalLine.id]
+        )
+
+    rows = iterate_pages(session.get_bind(), fetch_lines, page_size=_FETCH_SIZE)
+    return map(LedgerLine._make, rows)
 
 
 def _build_account(

@@ -26,8 +26,6 @@ from mizania.loans.models import Allocation, Installment, Loan
 from mizania.reports.breakdowns import Subtotal, sum_by_key
 from mizania.reports.scope import ReportScope
 
-_FETCH_SIZE = 5000
-
 
 class RiskBucket(StrEnum):
     CURRENT = "current"
@@ -116,13 +114,12 @@ def list_loans_at_risk(
 def iterate_loans_at_risk(
     session: Session, actor: Actor, scope: ReportScope, bucket: RiskBucket | None
 ) -> Iterator[LoanAtRisk]:
+    """Read every loan at once, because each further page would sum the allocations again."""
     positions = _select_positions(actor, scope)
-    statement = (
-        _select_loans(positions, bucket)
-        .order_by(positions.c.days_late.desc(), positions.c.loan_id.desc())
-        .execution_options(yield_per=_FETCH_SIZE)
+    statement = _select_loans(positions, bucket).order_by(
+        positions.c.days_late.desc(), positions.c.loan_id.desc()
     )
-    yield from map(LoanAtRisk.model_validate, session.scalars(statement))
+    return map(LoanAtRisk.model_validate, session.scalars(statement).all())
 
 
 def _select_positions(actor: Actor, scope: ReportScope) -> Subquery:

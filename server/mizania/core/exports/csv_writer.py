@@ -1,30 +1,46 @@
-"""CSV that Excel opens correctly, written one row at a time."""
+"""CSV that Excel opens correctly, written a chunk of rows at a time."""
 
 import csv
-from collections.abc import Sequence
+from codecs import BOM_UTF8
+from collections.abc import Iterator, Sequence
 from datetime import datetime
 from decimal import Decimal
-from io import TextIOWrapper
+from io import StringIO
 from typing import IO
 
 from mizania.core.exports.document import Cell, Table
 
+_CHUNK_LENGTH = 64 * 1024
 _FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 
 def write_csv(tables: Sequence[Table], output: IO[bytes]) -> None:
-    """Write each table under its header. Several tables are each preceded by their title."""
+    output.writelines(iterate_csv_chunks(tables))
+
+
+def iterate_csv_chunks(tables: Sequence[Table]) -> Iterator[bytes]:
     # Without the byte order mark, Excel reads UTF-8 in the system's legacy encoding.
-    text_output = TextIOWrapper(output, encoding="utf-8-sig", newline="")
-    writer = csv.writer(text_output, dialect=csv.excel)
+    yield BOM_UTF8
+    buffer = StringIO()
+    writer = csv.writer(buffer, dialect=csv.excel)
+    for row in _iterate_rows(tables):
+        writer.writerow(map(_format_cell, row))
+        if buffer.tell() >= _CHUNK_LENGTH:
+            yield buffer.getvalue().encode()
+            buffer.seek(0)
+            buffer.truncate()
+    yield buffer.getvalue().encode()
+
+
+def _iterate_rows(tables: Sequence[Table]) -> Iterator[Sequence[Cell]]:
+    """Yield each table under its header. Several tables are each preceded by their title."""
     for index, table in enumerate(tables):
         if index > 0:
-            writer.writerow([])
+            yield []
         if len(tables) > 1:
-            writer.writerow([_format_cell(table.title)])
-        writer.writerow(_format_cell(column.title) for column in table.columns)
-        writer.writerows(map(_format_cell, row.cells) for row in table.rows)
-    text_output.detach()
+            yield [table.title]
+        yield [column.title for column in table.columns]
+        yield from (row.cells for row in table.rows)
 
 
 def _format_cell(cell: Cell) -> Cell:

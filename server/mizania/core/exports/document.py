@@ -36,10 +36,10 @@ class Column:
 
 @dataclass(frozen=True)
 class Table:
-    """`rows` is read once, so it may be a generator over a server-side cursor.
+    """`rows` is read once, so it may be a generator.
 
-    The generator must leave closing that cursor to the transaction. A refused PDF abandons it,
-    and its cleanup would run after the connection has passed to another request.
+    A CSV download reads it after the request's transaction has ended, so a generator that queries
+    the database must do so through `iterate_pages`.
     """
 
     columns: Sequence[Column]

@@ -1,8 +1,8 @@
 """File downloads.
 
-A file is written to disk inside the request's transaction and streamed from there. So memory use
-does not grow with its length, a slow phone holds no database connection, and a failure is an
-error response instead of a truncated file.
+A CSV file is sent while its rows are read, so the first byte of a long one does not wait for the
+last. Any other file is written to disk inside the request's transaction and sent from there.
+Either way, memory use does not grow with its length and a slow phone holds no database connection.
 """
 
 from collections.abc import Callable, Iterator, Sequence
@@ -14,7 +14,7 @@ from urllib.parse import quote
 
 from fastapi.responses import StreamingResponse
 
-from mizania.core.exports.csv_writer import write_csv
+from mizania.core.exports.csv_writer import iterate_csv_chunks
 from mizania.core.exports.document import Document, Table
 from mizania.core.exports.pdf_writer import write_pdf
 
@@ -31,7 +31,9 @@ def describe_download(*media_types: str) -> dict[int | str, dict[str, Any]]:
 
 
 def create_csv_response(tables: Sequence[Table], *, filename: str) -> StreamingResponse:
-    return create_download_response(partial(write_csv, tables), CSV_MEDIA_TYPE, filename)
+    """A failure after the first row aborts the response, so no client takes it as complete."""
+    headers = _build_headers(filename)
+    return StreamingResponse(iterate_csv_chunks(tables), media_type=CSV_MEDIA_TYPE, headers=headers)
 
 
 def create_pdf_response(document: Document, *, filename: str) -> StreamingResponse:
@@ -45,11 +47,12 @@ def create_download_response(
         file = close_on_failure.enter_context(TemporaryFile())
         write_content(file)
         close_on_failure.pop_all()
-    headers = {
-        "Content-Disposition": f"attachment; filename*=UTF-8''{quote(filename, safe='')}",
-        "Content-Length": str(file.tell()),
-    }
+    headers = _build_headers(filename) | {"Content-Length": str(file.tell())}
     return StreamingResponse(_read_chunks(file), media_type=media_type, headers=headers)
+
+
+def _build_headers(filename: str) -> dict[str, str]:
+    return {"Content-Disposition": f"attachment; filename*=UTF-8''{quote(filename, safe='')}"}
 
 
 def _read_chunks(file: IO[bytes]) -> Iterator[bytes]:

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from mizania.audit.recording import NOT_AUDITED
 from mizania.clients.models import Client
-from mizania.core.models import Base, BranchRecord, UserId
+from mizania.core.models import Base, BranchRecord, UserId, create_substring_index
 from mizania.core.money import ZERO
 from mizania.ledger.models import CashAccount
 from mizania.loans.models.product import LoanProduct, LoanTerms
@@ -21,12 +21,7 @@ class Loan(LoanTerms, BranchRecord):
         Index(None, "institution_id", "id"),
         Index(None, "institution_id", "state", "id"),
         Index(None, "branch_id", "state", "id"),
-        Index(
-            "ix_loans_account_key_trigrams",
-            "account_key",
-            postgresql_using="gin",
-            postgresql_ops={"account_key": "gin_trgm_ops"},
-        ),
+        create_substring_index("loans", "account_key"),
     )
 
     account_no: Mapped[str]
