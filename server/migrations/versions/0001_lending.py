@@ -263,7 +263,12 @@ def upgrade() -> None:
         CREATE INDEX ix_loans_account_key_substrings ON loans
         USING gin (upper(account_key) gin_trgm_ops)
     """)
-    op.create_index(op.f("ix_loans_client_id"), "loans", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_loans_client_id"),
+        "loans",
+        ["client_id"],
+        postgresql_include=["id", "institution_id", "branch_id", "state"],
+    )
     op.create_index(
         op.f("ix_loans_institution_id_id"), "loans", ["institution_id", "id"], unique=False
     )
@@ -369,6 +374,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_journal_entries_institution_id_kind_date_id"),
+        "journal_entries",
+        ["institution_id", "kind", "date", "id"],
+        postgresql_where=sa.text("kind <> 'payment'"),
+    )
+    op.create_index(
         op.f("ix_journal_entries_source_id"), "journal_entries", ["source_id"], unique=False
     )
     op.create_table(
@@ -417,7 +428,7 @@ def upgrade() -> None:
         ["institution_id", "paid_at", "id"],
         unique=False,
     )
-    op.create_index(op.f("ix_payments_loan_id"), "payments", ["loan_id"], unique=False)
+    op.create_index(op.f("ix_payments_loan_id_paid_at"), "payments", ["loan_id", "paid_at"])
     op.create_table(
         "waivers",
         sa.Column("id", sa.Uuid(), nullable=False),

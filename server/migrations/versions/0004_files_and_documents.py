@@ -86,4 +86,10 @@ def _create_documents() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Index("ix_documents_institution_id_id", "institution_id", "id"),
         sa.Index("ix_documents_institution_id_owner_type_id", "institution_id", "owner_type", "id"),
+        sa.Index(
+            "ix_documents_search_name_trigrams",
+            "search_name",
+            postgresql_using="gin",
+            postgresql_ops={"search_name": "gin_trgm_ops"},
+        ),
     )

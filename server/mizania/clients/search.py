@@ -1,13 +1,17 @@
 """Text search conditions, shared by every list that is searched by client."""
 
 import re
+from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_, true
+from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, and_, func, or_, true
+from sqlalchemy.orm import Session
 
 from mizania.clients.models import Client
 from mizania.core.phone import normalize_phone
 from mizania.core.references import normalize_reference
 
+_MAX_LISTED_ID_COUNT = 500
 _LIKE_ESCAPE = "/"
 _PHONE_FRAGMENT = re.compile(r"\+?[\d\s().-]+")
 
@@ -34,6 +38,18 @@ def build_words_filter(folded_column: SQLColumnExpression[str], text: str) -> Co
 def build_substring_filter(column: SQLColumnExpression[str], text: str) -> ColumnElement[bool]:
     """Match references that contain `text`, in the form that `create_substring_index` indexes."""
     return func.upper(column).contains(normalize_reference(text), autoescape=True)
+
+
+def build_found_id_filter(
+    session: Session, column: SQLColumnExpression[Any], found_ids: CompoundSelect[UUID]
+) -> ColumnElement[bool]:
+    """Match rows whose `column` is in `found_ids`, as one side of an OR.
+
+    Under an OR, PostgreSQL can use an index for a list of ids but not for a subquery. When the
+    ids are many it needs none, because reading the newest rows soon fills a page.
+    """
+    ids = session.scalars(found_ids.limit(_MAX_LISTED_ID_COUNT + 1)).all()
+    return column.in_(ids if len(ids) <= _MAX_LISTED_ID_COUNT else found_ids)
 
 
 def _escape_wildcards(word: str) -> str:

@@ -118,6 +118,9 @@ def _fetch_loans(
         statement = statement.join(FollowUp, _build_listed_promise_filter(actor)).where(
             build_promise_status(today) == _PROMISE_STATUSES[query.worklist]
         )
+        if query.worklist is Worklist.PROMISES_DUE:
+            # Implied by the status, but only this form lets the index skip earlier promises.
+            statement = statement.where(FollowUp.promise_date >= today)
         sort_date = FollowUp.promise_date
     return fetch_page(session, statement, query, order_by=[sort_date, Loan.id])
 

@@ -24,6 +24,12 @@ class Document(InstitutionRecord):
     __table_args__ = (
         Index(None, "institution_id", "id"),
         Index(None, "institution_id", "owner_type", "id"),
+        Index(
+            "ix_documents_search_name_trigrams",
+            "search_name",
+            postgresql_using="gin",
+            postgresql_ops={"search_name": "gin_trgm_ops"},
+        ),
     )
 
     owner_type: Mapped[OwnerType]

@@ -8,7 +8,11 @@ from sqlalchemy.orm import Session
 
 from mizania.auth.permissions import Permission, has_permission
 from mizania.clients.models import Client
-from mizania.clients.search import build_client_search_filter, build_words_filter
+from mizania.clients.search import (
+    build_client_search_filter,
+    build_found_id_filter,
+    build_words_filter,
+)
 from mizania.core.actor import Actor
 from mizania.core.errors import NotFoundError
 from mizania.core.references import normalize_reference
@@ -87,7 +91,7 @@ def select_owner_name() -> ColumnElement[str]:
     )
 
 
-def build_owner_search_filter(actor: Actor, text: str) -> ColumnElement[bool]:
+def build_owner_search_filter(session: Session, actor: Actor, text: str) -> ColumnElement[bool]:
     """Match documents by their client, their loan's client or number, or their employee."""
     is_matching_client = build_scope_filter(actor, Client) & build_client_search_filter(text)
     owner_ids = union_all(
@@ -101,4 +105,4 @@ def build_owner_search_filter(actor: Actor, text: str) -> ColumnElement[bool]:
             build_words_filter(func.fold_text(Employee.name), text),
         ),
     )
-    return Document.owner_id.in_(owner_ids)
+    return build_found_id_filter(session, Document.owner_id, owner_ids)

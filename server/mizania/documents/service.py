@@ -34,7 +34,7 @@ def list_documents(
     if query.search:
         statement = statement.where(
             build_words_filter(Document.search_name, query.search)
-            | build_owner_search_filter(actor, query.search)
+            | build_owner_search_filter(session, actor, query.search)
         )
     page = fetch_page(session, statement, query, order_by=[Document.id], descending=True)
     return ResultPage(_summarize_documents(session, actor, page.items), page.next_cursor)

@@ -5,7 +5,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from mizania.auth.models import StaffUser
@@ -116,7 +116,13 @@ class Account(InstitutionRecord):
 
 class JournalEntry(BranchRecord):
     __tablename__ = "journal_entries"
-    __table_args__ = (Index(None, "institution_id", "date", "id"),)
+    __table_args__ = (
+        Index(None, "institution_id", "date", "id"),
+        # Most entries are payments, which the first index finds as quickly.
+        Index(
+            None, "institution_id", "kind", "date", "id", postgresql_where=text("kind <> 'payment'")
+        ),
+    )
 
     date: Mapped[datetime.date]
     kind: Mapped[EntryKind]

@@ -5,13 +5,17 @@ from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, func, or_, select, union
+from sqlalchemy import ColumnElement, and_, func, or_, select, union_all
 from sqlalchemy.orm import Session, selectinload
 
 from mizania.auth.models import StaffUser
 from mizania.auth.permissions import Permission, has_permission
 from mizania.clients.models import Client
-from mizania.clients.search import build_client_search_filter, build_words_filter
+from mizania.clients.search import (
+    build_client_search_filter,
+    build_found_id_filter,
+    build_words_filter,
+)
 from mizania.core.actor import Actor
 from mizania.core.clock import check_date_range, get_start_of_day
 from mizania.core.errors import NotFoundError
@@ -38,7 +42,7 @@ _RECEIVED_STATES = (MatchState.MATCHED, MatchState.UNMATCHED)
 def list_payments(
     session: Session, actor: Actor, query: PaymentQuery
 ) -> ResultPage[PaymentListItem]:
-    condition = _build_list_filter(actor, query)
+    condition = _build_list_filter(session, actor, query)
     page = fetch_page(
         session,
         select(Payment).where(condition).options(_LOAD_LOAN_AND_CLIENT),
@@ -96,7 +100,7 @@ def _build_visibility_filter(actor: Actor) -> ColumnElement[bool]:
     return and_(in_scope, Payment.loan_id.is_not(None))
 
 
-def _build_list_filter(actor: Actor, query: PaymentQuery) -> ColumnElement[bool]:
+def _build_list_filter(session: Session, actor: Actor, query: PaymentQuery) -> ColumnElement[bool]:
     check_date_range(query.from_date, query.to_date)
     conditions = [_build_visibility_filter(actor)]
     if query.branch_id:
@@ -115,18 +119,17 @@ def _build_list_filter(actor: Actor, query: PaymentQuery) -> ColumnElement[bool]
     if query.to_date:
         conditions.append(_build_to_filter(actor, query.to_date))
     if query.search:
-        conditions.append(_build_search_filter(actor, query.search))
+        conditions.append(_build_search_filter(session, actor, query.search))
     return and_(*conditions)
 
 
-def _build_search_filter(actor: Actor, text: str) -> ColumnElement[bool]:
+def _build_search_filter(session: Session, actor: Actor, text: str) -> ColumnElement[bool]:
     loans = select(Loan.id).where(build_scope_filter(actor, Loan))
-    loan_ids = union(
+    loan_ids = union_all(
         loans.where(Loan.account_key == normalize_reference(text)),
         loans.join(Client, Client.id == Loan.client_id).where(build_client_search_filter(text)),
     )
-    # `= ANY (ARRAY(...))` lets both sides of the OR use an index, which `IN (...)` does not.
-    belongs_to_found_loan = Payment.loan_id == any_(func.array(loan_ids.scalar_subquery()))
+    belongs_to_found_loan = build_found_id_filter(session, Payment.loan_id, loan_ids)
     return or_(build_receipt_search_filter(text), belongs_to_found_loan)
 
 

@@ -42,9 +42,10 @@ class Payment(BranchRecord):
         UniqueConstraint("institution_id", "source", "receipt_no"),
         CheckConstraint("amount > 0", name="amount_is_positive"),
         Index(None, "institution_id", "paid_at", "id"),
+        Index(None, "loan_id", "paid_at"),
     )
 
-    loan_id: Mapped[UUID | None] = mapped_column(ForeignKey("loans.id"), index=True)
+    loan_id: Mapped[UUID | None] = mapped_column(ForeignKey("loans.id"))
     source: Mapped[PaymentSource]
     receipt_no: Mapped[str]
     amount: Mapped[Decimal]

@@ -21,13 +21,14 @@ class Loan(LoanTerms, BranchRecord):
         Index(None, "institution_id", "id"),
         Index(None, "institution_id", "state", "id"),
         Index(None, "branch_id", "state", "id"),
+        Index(None, "client_id", postgresql_include=["id", "institution_id", "branch_id", "state"]),
         create_substring_index("loans", "account_key"),
     )
 
     account_no: Mapped[str]
     # `account_no` in the form that `normalize_reference` returns.
     account_key: Mapped[str] = mapped_column(info=NOT_AUDITED)
-    client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id"), index=True)
+    client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id"))
     product_id: Mapped[UUID] = mapped_column(ForeignKey("loan_products.id"))
     principal: Mapped[Decimal]
     term_count: Mapped[int]
