@@ -1,4 +1,3 @@
-
 from tests.access.rules import ACCOUNTANT, ADMIN, MANAGER, OFFICER, Sample, Scope, protected_route
 
 DASHBOARD_ROLES = [ADMIN, MANAGER, OFFICER, ACCOUNTANT]

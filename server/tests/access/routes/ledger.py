@@ -1,4 +1,3 @@
-
 from mizania.ledger.chart import get_account_id
 from tests.access.rules import ACCOUNTANT, ADMIN, MANAGER, Sample, Scope, protected_route
 from tests.support import finance
