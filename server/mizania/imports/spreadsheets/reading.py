@@ -35,7 +35,9 @@ _XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
 _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 _DELIMITERS = ",;\t|"
 # The position of a cell element that has content, such as <c r="AB12" t="s">.
-_CELL_POSITION = re.compile(rb"""[<:]c\s[^>]*?\br=["']([A-Za-z]+)(\d{1,9})["'][^>]*(?<!/)>""")
+_CELL_POSITION = re.compile(
+    rb"""<(?:\w+:)?c\s[^<>]{0,200}?\br=["']([A-Za-z]{1,7})(\d{1,10})["'][^<>]{0,200}(?<!/)>"""
+)
 
 
 @dataclass(frozen=True)
@@ -97,7 +99,7 @@ def _read_workbook(content: bytes, columns: Sequence[ColumnDefinition]) -> Sheet
         }
         name = _choose_sheet_name(headers, columns)
         return _collect_rows(headers[name], _list_rows(workbook, name), is_csv=False)
-    except (CalamineError, BadZipFile, zlib.error, EOFError, RuntimeError) as error:
+    except (CalamineError, BadZipFile, zlib.error, EOFError, RuntimeError, ValueError) as error:
         raise UnreadableSpreadsheetError(f"workbook is damaged or encrypted: {error}") from None
 
 
@@ -108,7 +110,10 @@ def _check_expanded_size(content: bytes) -> None:
         if sum(member.file_size for member in archive.infolist()) > MAX_EXPANDED_BYTES:
             raise WorkbookTooLargeError(f"workbook expands to over {MAX_EXPANDED_BYTES} bytes")
         for member in archive.infolist():
-            if _count_grid_cells(archive.read(member)) > MAX_GRID_CELL_COUNT:
+            # With a size, decompression stops there even if the archive understates it.
+            with archive.open(member) as file:
+                xml = file.read(member.file_size + 1)
+            if _count_grid_cells(xml) > MAX_GRID_CELL_COUNT:
                 raise WorkbookTooLargeError(f"a sheet spans over {MAX_GRID_CELL_COUNT} cells")
 
 
