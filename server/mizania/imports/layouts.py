@@ -34,7 +34,7 @@ CLIENT_COLUMNS = [
     _allow_column(Field.DOB, "Date of birth, DOB, Birth date, Birthday, Tarehe ya kuzaliwa"),
     _allow_column(Field.ADDRESS, "Address, Physical address, Residence, Anwani, Location"),
     _allow_column(Field.OCCUPATION, "Occupation, Kazi, Job, Business"),
-    _allow_column(Field.NEXT_OF_KIN, "Next of kin, Next of kin name, NOK, Kin"),
+    _allow_column(Field.NEXT_OF_KIN, "Next of kin, Next of kin name, Ndugu wa karibu, NOK, Kin"),
     _allow_column(Field.CREDIT_LIMIT, "Credit limit, Loan limit, Kikomo cha mkopo, Limit"),
 ]
 
@@ -75,7 +75,7 @@ LOAN_COLUMNS = [
     _allow_column(
         Field.BALANCE, "Balance, Loan balance, Outstanding balance, Balance due, Outstanding, Salio"
     ),
-    _allow_column(Field.PURPOSE, "Purpose, Loan purpose"),
+    _allow_column(Field.PURPOSE, "Purpose, Loan purpose, Madhumuni"),
 ]
 
 STATEMENT_COLUMNS = [

@@ -52,7 +52,6 @@ export function ImportFlowScreen<Result extends ImportResult>(
   function listActions(): ButtonProps[] {
     const onPress = props.onChooseFile ?? flow.chooseFile;
     const chooseAction = { label: t('imports.chooseFile'), isDisabled: isOffline, onPress };
-    const backAction = { label: t('common.back'), variant: 'secondary' as const };
     switch (state.step) {
       case 'choosing':
         return [{ ...chooseAction, icon: 'file-upload-outline' }];
@@ -61,7 +60,7 @@ export function ImportFlowScreen<Result extends ImportResult>(
         const validAction = count > 0 ? importAction : doneAction;
         const fixAction = { ...chooseAction, label: t('imports.chooseFixedFile') };
         return [
-          { ...backAction, onPress: flow.restart },
+          { label: t('imports.startOver'), variant: 'secondary', onPress: flow.restart },
           state.result.errorCount > 0 ? fixAction : validAction,
         ];
       }

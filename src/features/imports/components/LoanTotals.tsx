@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { formatCount, formatMoney, isZero } from '@/lib/money';
-import { Card, Divider, Headline, KeyValue } from '@/ui';
+import { Card, Headline, KeyValue } from '@/ui';
 
 /** The figures to compare with the totals of the lender's own spreadsheet. */
 export function LoanTotals({ result }: { result: Schemas['LoanImportResult'] }) {
@@ -36,9 +36,7 @@ export function LoanTotals({ result }: { result: Schemas['LoanImportResult'] }) 
           {!isZero(totals.credit) && (
             <KeyValue label={t('imports.loans.overpaid')} value={formatMoney(totals.credit)} />
           )}
-          <Divider />
           <KeyValue
-            isTotal
             label={t('imports.loans.unpaidPrincipal')}
             value={formatMoney(totals.principalOutstanding)}
           />

@@ -13,37 +13,37 @@ export function MoveInSteps({ overview }: { overview: Schemas['ImportOverview'] 
     {
       name: 'products',
       route: 'LoanProducts',
-      icon: 'numeric-1',
+      icon: 'tag-outline',
       status: productCount > 0 && t('imports.moveIn.products.status', { count: productCount }),
     },
     {
       name: 'clients',
       route: 'ClientImport',
-      icon: 'numeric-2',
+      icon: 'account-group-outline',
       status: clientCount > 0 && t('imports.moveIn.clients.status', { count: clientCount }),
     },
     {
       name: 'loans',
       route: 'LoanImport',
-      icon: 'numeric-3',
+      icon: 'wallet-outline',
       status:
         importedLoanCount > 0 && t('imports.moveIn.loans.status', { count: importedLoanCount }),
     },
     {
       name: 'balances',
       route: 'OpeningBalances',
-      icon: 'numeric-4',
+      icon: 'bank-outline',
       status: openingTotal !== null && formatMoney(openingTotal),
     },
   ] as const;
   return (
     <RowGroup>
-      {steps.map(({ name, route, icon, status }) => (
+      {steps.map(({ name, route, icon, status }, index) => (
         <MenuRow
           key={name}
           icon={status ? 'check-bold' : icon}
           tone={status ? 'success' : 'primary'}
-          label={t(`imports.moveIn.${name}.label`)}
+          label={`${index + 1}. ${t(`imports.moveIn.${name}.label`)}`}
           description={status || t(`imports.moveIn.${name}.description`)}
           onPress={() => navigate(route)}
         />
