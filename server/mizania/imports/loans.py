@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 from datetime import date, timedelta
 
-from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from mizania.audit.recording import create_records
 from mizania.clients.models import Client
 from mizania.core.actor import Actor
+from mizania.core.bulk import insert_rows
 from mizania.core.clock import get_start_of_day
 from mizania.core.database import raise_on_duplicate
 from mizania.core.errors import ConflictError
@@ -103,7 +103,7 @@ def _store_loans(
         installment_rows += [_build_installment_row(loan, item) for item in position.installments]
     with raise_on_duplicate(ConflictError("an accountNo was issued while the import ran")):
         create_records(session, actor, loans, action="loan.imported")
-    session.connection().execute(insert(Installment), installment_rows)
+    insert_rows(session, Installment, installment_rows)
     recompute_loans(session, actor, period, loans)
 
 

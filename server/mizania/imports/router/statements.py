@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import Query
 
-from mizania.auth.dependencies import require_permission
+from mizania.auth.dependencies import Accountant, require_permission
 from mizania.auth.permissions import Permission
 from mizania.core.actor import Actor
 from mizania.core.pagination import Page, PageQuery, ResultPage
@@ -22,7 +22,6 @@ from mizania.imports.schemas.statements import (
 from mizania.imports.statements import held_reversals
 from mizania.imports.statements.reconciliation import import_statement
 
-Accountant = Annotated[Actor, require_permission(Permission.MANAGE_FINANCE)]
 Importer = Annotated[Actor, require_permission(Permission.ADMINISTER, Permission.MANAGE_FINANCE)]
 
 router = create_router("imports")
