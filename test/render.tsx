@@ -14,6 +14,7 @@ import { authScreens } from '@/features/auth/routes';
 import { signedInScreens } from '@/navigation/screens';
 import type { Routes } from '@/navigation/types';
 import { navigationRef } from '@/navigation/useAppNavigation';
+import { useDraftStore } from '@/offline/drafts';
 import { ToastHost } from '@/ui';
 import openApi from '../server/openapi.json';
 import { createFakeDevice } from './fakeDevice';
@@ -44,6 +45,7 @@ export function buildCurrentUser(values: Partial<Schemas['CurrentUser']> = {}) {
 export function signIn(values: Partial<Schemas['CurrentUser']> = {}) {
   const user = buildCurrentUser(values);
   startSession({ accessToken: 'access-1', refreshToken: 'refresh-1', user });
+  useDraftStore.setState({ authorId: user.id });
   return user;
 }
 

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, sizes, spacing } from '@/theme';
+import { createThemedStyles, sizes, spacing, useTheme } from '@/theme';
 import { BrandGradient, TitleWash } from '../primitives/Gradient';
 import { Column } from '../primitives/Stack';
 import { ConnectionBanner } from '../states/ConnectionBanner';
@@ -33,6 +34,7 @@ export function Screen({ toolbar, hasBand, hidesHeader, children, ...header }: S
       {hasBand && (
         <View style={[styles.band, { height: top + BAND_HEIGHT }]}>
           <BrandGradient />
+          <BandStatusBar />
         </View>
       )}
       <View style={[styles.content, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -47,6 +49,12 @@ export function Screen({ toolbar, hasBand, hidesHeader, children, ...header }: S
       </View>
     </KeyboardAvoidingView>
   );
+}
+
+/** The band is dark in the light theme and light in the dark one. */
+function BandStatusBar() {
+  const { isDark } = useTheme();
+  return useIsFocused() && <StatusBar barStyle={isDark ? 'dark-content' : 'light-content'} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
