@@ -17,13 +17,16 @@ def upgrade() -> None:
 def _add_client_search() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     # NFD separates a letter from its accents, U+0300 to U+036F. The rest are apostrophes.
+    # Not LANGUAGE sql: PostgreSQL would inline it, ignore COST, and prefer folding every row of
+    # a table to reading a trigram index.
     op.execute(r"""
         CREATE FUNCTION fold_text(value text) RETURNS text
-        LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
-            SELECT lower(
+        LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE COST 200 AS $$
+        BEGIN
+            RETURN lower(
                 regexp_replace(normalize(value, NFD), '[\u0300-\u036f\u0027\u2018\u2019]', '', 'g')
-            )
-        $$
+            );
+        END $$
     """)
     op.add_column(
         "clients",

@@ -1,15 +1,27 @@
 """Text search conditions, shared by every list that is searched by client."""
 
 import re
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, and_, func, or_, true
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    SQLColumnExpression,
+    and_,
+    func,
+    or_,
+    true,
+)
 from sqlalchemy.orm import Session
 
 from mizania.clients.models import Client
 from mizania.core.phone import normalize_phone
 from mizania.core.references import normalize_reference
+
+_IdStatement = Select[UUID] | CompoundSelect[UUID]
 
 _MAX_LISTED_ID_COUNT = 500
 _LIKE_ESCAPE = "/"
@@ -41,15 +53,21 @@ def build_substring_filter(column: SQLColumnExpression[str], text: str) -> Colum
 
 
 def build_found_id_filter(
-    session: Session, column: SQLColumnExpression[Any], found_ids: CompoundSelect[UUID]
+    session: Session, column: SQLColumnExpression[Any], statement: _IdStatement
 ) -> ColumnElement[bool]:
-    """Match rows whose `column` is in `found_ids`, as one side of an OR.
+    """Match rows whose `column` is an id that `statement` selects, as one side of an OR."""
+    ids = find_ids_if_few(session, statement)
+    return column.in_(statement if ids is None else ids)
 
-    Under an OR, PostgreSQL can use an index for a list of ids but not for a subquery. When the
-    ids are many it needs none, because reading the newest rows soon fills a page.
+
+def find_ids_if_few(session: Session, statement: _IdStatement) -> Sequence[UUID] | None:
+    """Return the ids that a search finds, or None if there are too many to list in a query.
+
+    PostgreSQL only guesses how many rows a pattern matches. Given the ids, it uses an index even
+    under an OR. When they are many it needs none, because the newest rows soon fill a page.
     """
-    ids = session.scalars(found_ids.limit(_MAX_LISTED_ID_COUNT + 1)).all()
-    return column.in_(ids if len(ids) <= _MAX_LISTED_ID_COUNT else found_ids)
+    ids = session.scalars(statement.limit(_MAX_LISTED_ID_COUNT + 1)).all()
+    return ids if len(ids) <= _MAX_LISTED_ID_COUNT else None
 
 
 def _escape_wildcards(word: str) -> str:

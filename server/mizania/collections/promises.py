@@ -5,7 +5,7 @@ It is derived from the payments on every read, so that a reversal or a late matc
 
 from datetime import date
 
-from sqlalchemy import ColumnElement, case, func, null, select
+from sqlalchemy import ColumnElement, and_, case, func, select
 
 from mizania.collections.models import FollowUp
 from mizania.collections.schemas.follow_ups import PromiseStatus
@@ -24,11 +24,18 @@ _AMOUNT_PAID_IN_TIME = (
 )
 
 
+def build_promise_filter(status: PromiseStatus, today: date) -> ColumnElement[bool]:
+    """Match `FollowUp` rows. Any payment keeps a promise that has no amount."""
+    is_kept = func.coalesce(FollowUp.promise_amount, 0) <= _AMOUNT_PAID_IN_TIME
+    match status:
+        case PromiseStatus.KEPT:
+            return is_kept
+        case PromiseStatus.BROKEN:
+            return and_(FollowUp.promise_date < today, is_kept.is_not(True))
+        case PromiseStatus.DUE:
+            return and_(FollowUp.promise_date >= today, is_kept.is_not(True))
+
+
 def build_promise_status(today: date) -> ColumnElement[str | None]:
-    """Return the status of a `FollowUp` row. Any payment keeps a promise that has no amount."""
-    return case(
-        (FollowUp.promise_date.is_(None), null()),
-        (func.coalesce(FollowUp.promise_amount, 0) <= _AMOUNT_PAID_IN_TIME, PromiseStatus.KEPT),
-        (FollowUp.promise_date < today, PromiseStatus.BROKEN),
-        else_=PromiseStatus.DUE,
-    )
+    """Return the status of a `FollowUp` row, or null if it has no promise."""
+    return case(*((build_promise_filter(status, today), status) for status in PromiseStatus))

@@ -28,7 +28,7 @@ from mizania.collections.loan_filters import (
     build_overdue_filter,
 )
 from mizania.collections.models import FollowUp
-from mizania.collections.promises import build_promise_status
+from mizania.collections.promises import build_promise_filter, build_promise_status
 from mizania.collections.schemas.follow_ups import FollowUpSummary, PromiseStatus
 from mizania.collections.schemas.worklists import (
     BandTotal,
@@ -116,11 +116,8 @@ def _fetch_loans(
         sort_date = Loan.next_due_date
     else:
         statement = statement.join(FollowUp, _build_listed_promise_filter(actor)).where(
-            build_promise_status(today) == _PROMISE_STATUSES[query.worklist]
+            build_promise_filter(_PROMISE_STATUSES[query.worklist], today)
         )
-        if query.worklist is Worklist.PROMISES_DUE:
-            # Implied by the status, but only this form lets the index skip earlier promises.
-            statement = statement.where(FollowUp.promise_date >= today)
         sort_date = FollowUp.promise_date
     return fetch_page(session, statement, query, order_by=[sort_date, Loan.id])
 
@@ -138,7 +135,7 @@ def _build_listed_promise_filter(actor: Actor) -> ColumnElement[bool]:
         build_scope_filter(actor, FollowUp),
         FollowUp.promise_date >= actor.today - PROMISE_HISTORY,
         ~has_newer_promise,
-        or_(Loan.balance > 0, build_promise_status(actor.today) == PromiseStatus.KEPT),
+        or_(Loan.balance > 0, build_promise_filter(PromiseStatus.KEPT, actor.today)),
     )
 
 

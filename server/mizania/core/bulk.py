@@ -1,4 +1,4 @@
-"""Inserts any number of rows with one statement, whose one parameter is a JSON array.
+"""Writes any number of rows with one statement, whose one parameter is a JSON array.
 
 `executemany` converts each value in Python and runs one statement for each row, which takes
 several times longer.
@@ -7,9 +7,22 @@ several times longer.
 from collections.abc import Mapping, Sequence
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, ColumnDefault, Text, cast, func, literal, literal_column, select
+from sqlalchemy import (
+    JSON,
+    ColumnDefault,
+    TableValuedAlias,
+    Text,
+    cast,
+    func,
+    inspect,
+    literal,
+    literal_column,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
+from sqlalchemy.orm.attributes import set_committed_value
 
 from mizania.core.models import Base
 
@@ -29,12 +42,38 @@ def build_bulk_insert(model: type[Base], rows: Sequence[Row]) -> Insert:
         if isinstance(column.default, ColumnDefault) and column.name not in rows[0]
     }
     complete_rows = [{**_evaluate_defaults(defaults), **row} for row in rows]
-    column_names = list(complete_rows[0])
-    # PostgreSQL converts each JSON value to the type of its column in this table.
+    parsed_rows = _parse_rows(model, complete_rows)
+    return insert(model).from_select(list(complete_rows[0]), select(parsed_rows))
+
+
+def update_rows(session: Session, model: type[Base], rows: Sequence[Row]) -> None:
+    """Update the table, and the session's records of it, by the primary key in each row.
+
+    All `rows` must have the same keys.
+    """
+    if not rows:
+        return
+    key_columns = inspect(model).primary_key
+    key_names = [column.name for column in key_columns]
+    value_names = [name for name in rows[0] if name not in key_names]
+    parsed_rows = _parse_rows(model, rows)
+    session.connection().execute(
+        update(model)
+        .where(*(column == parsed_rows.c[column.name] for column in key_columns))
+        .values({name: parsed_rows.c[name] for name in value_names})
+    )
+    for row in rows:
+        identity = session.identity_key(model, tuple(row[name] for name in key_names))
+        if record := session.identity_map.get(identity):
+            for name in value_names:
+                set_committed_value(record, name, row[name])
+
+
+def _parse_rows(model: type[Base], rows: Sequence[Row]) -> TableValuedAlias:
+    """PostgreSQL converts each JSON value to the type of its column in the model's table."""
     row_type = literal_column(f"NULL::{model.__tablename__}", Text)
-    json_rows = cast(literal(to_json(complete_rows).decode(), Text), JSON)
-    parsed_rows = func.json_populate_recordset(row_type, json_rows).table_valued(*column_names)
-    return insert(model).from_select(column_names, select(parsed_rows))
+    json_rows = cast(literal(to_json(rows).decode(), Text), JSON)
+    return func.json_populate_recordset(row_type, json_rows).table_valued(*rows[0])
 
 
 def _evaluate_defaults(defaults: Mapping[str, ColumnDefault]) -> Row:

@@ -46,7 +46,8 @@ def create_database_engine(database_url: str, *, pool_size: int = 5) -> Engine:
             # A prepared statement gets a generic plan, which cannot see a search pattern or a
             # date range and is several times slower for them.
             "prepare_threshold": None,
-            "options": "-c jit=off",
+            # The default `random_page_cost` is that of a spinning disk, and favors table scans.
+            "options": "-c jit=off -c random_page_cost=1.1",
         },
     )
 

@@ -1,8 +1,12 @@
 """Compares what is stored for a loan with its replay. Changes nothing."""
 
+from typing import Any
+
+from sqlalchemy import Row
+
 from mizania.core.money import ZERO
 from mizania.ledger.models import AccountKey, EntryKind
-from mizania.loans.models import Installment, Loan
+from mizania.loans.models import Loan
 from mizania.loans.position import InstallmentPosition, InstallmentStatus, LoanPosition, Split
 from mizania.loans.stored_history import AllocationKey, StoredLoan
 
@@ -13,7 +17,7 @@ def find_loan_differences(loan: Loan, position: LoanPosition) -> dict[str, objec
 
 
 def find_installment_differences(
-    installment: Installment, position: InstallmentPosition
+    installment: Row[Any], position: InstallmentPosition
 ) -> dict[str, object]:
     return _keep_differences(installment, get_installment_values(position))
 

@@ -6,13 +6,13 @@ call `recompute_loans`.
 
 from collections.abc import Mapping, Sequence
 from datetime import date
+from operator import attrgetter
 
 from sqlalchemy.orm import Session
-from sqlalchemy.orm.attributes import flag_modified
 
 from mizania.audit.recording import Change, log_changes
 from mizania.core.actor import Actor
-from mizania.core.bulk import insert_rows
+from mizania.core.bulk import Row, insert_rows, update_rows
 from mizania.events.publishing import LiveEvent, publish_events
 from mizania.ledger.models import AccountKey
 from mizania.ledger.periods import OpenPeriod
@@ -22,7 +22,7 @@ from mizania.loans.differences import (
     get_installment_values,
     get_loan_values,
 )
-from mizania.loans.models import Allocation, Loan
+from mizania.loans.models import Allocation, Installment, Loan
 from mizania.loans.position import LoanPosition, LoanState, Split
 from mizania.loans.replay import replay_loan
 from mizania.loans.stored_history import AllocationKey, StoredLoan, load_stored_loans
@@ -41,19 +41,24 @@ def recompute_loans(
     A difference is dated on the event whose split changed, or on `correction_date` if given.
     """
     entries = []
+    loan_rows = []
+    installment_rows = []
     allocation_rows = []
     previous_states = {loan.id: loan.state for loan in loans}
     for stored in load_stored_loans(session, loans):
         position = replay_loan(stored.build_history(), period.today)
-        _store_position(stored, position, period.today)
+        loan_values = {**get_loan_values(position), "replayed_on": period.today}
+        if _has_other_values(stored.loan, loan_values):
+            loan_rows.append({"id": stored.loan.id, **loan_values})
+        installment_rows += _list_changed_installments(stored, position)
         for key, split in find_unposted_splits(stored, position).items():
             posting_date = period.get_posting_date(correction_date or key.event_date)
             entries.append(_build_entry(stored.loan, key, split, posting_date))
             allocation_rows.append(_build_allocation_row(stored.loan, key, split, posting_date))
-    session.flush()
-    if allocation_rows:
-        insert_rows(session, Allocation, allocation_rows)
-        post_entries(session, actor, period, entries)
+    update_rows(session, Loan, loan_rows)
+    update_rows(session, Installment, installment_rows)
+    insert_rows(session, Allocation, allocation_rows)
+    post_entries(session, actor, period, entries)
     state_changes = {
         loan: previous_states[loan.id] for loan in loans if loan.state != previous_states[loan.id]
     }
@@ -73,18 +78,17 @@ def publish_loan_states(session: Session, loans: Sequence[Loan]) -> None:
     publish_events(session, events)
 
 
-def _store_position(stored: StoredLoan, position: LoanPosition, today: date) -> None:
-    _store_values(stored.loan, {**get_loan_values(position), "replayed_on": today})
-    for row, replayed in zip(stored.installments, position.installments, strict=True):
-        _store_values(row, get_installment_values(replayed))
+def _list_changed_installments(stored: StoredLoan, position: LoanPosition) -> list[Row]:
+    replayed_values = map(get_installment_values, position.installments)
+    return [
+        {"loan_id": stored.loan.id, "no": installment.no, **values}
+        for installment, values in zip(stored.installments, replayed_values, strict=True)
+        if _has_other_values(installment, values)
+    ]
 
 
-def _store_values(record: object, values: Mapping[str, object]) -> None:
-    """Write all `values` if any differs. SQLAlchemy batches only updates of the same columns."""
-    if any(getattr(record, name) != value for name, value in values.items()):
-        for name, value in values.items():
-            setattr(record, name, value)
-            flag_modified(record, name)
+def _has_other_values(record: object, values: Row) -> bool:
+    return attrgetter(*values)(record) != tuple(values.values())
 
 
 def _build_entry(loan: Loan, key: AllocationKey, split: Split, posting_date: date) -> NewEntry:

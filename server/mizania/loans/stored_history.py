@@ -5,10 +5,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from mizania.ledger.models import AccountKey, EntryKind
@@ -69,7 +69,8 @@ _SELECT_ALLOCATIONS = select(
 @dataclass(slots=True)
 class StoredLoan:
     loan: Loan
-    installments: list[Installment] = field(default_factory=list)
+    # Plain rows, because building records would take longer than the replay.
+    installments: list[Row[Any]] = field(default_factory=list)
     events: list[LoanEvent] = field(default_factory=list)
     keys_by_event_id: dict[UUID, AllocationKey] = field(default_factory=dict)
     posted_splits: dict[AllocationKey, Split] = field(default_factory=lambda: defaultdict(Split))
@@ -109,14 +110,12 @@ def load_stored_loans(session: Session, loans: Sequence[Loan]) -> list[StoredLoa
     session.flush()
     connection = session.connection()
 
-    for installment in session.scalars(
-        _SELECT_INSTALLMENTS, parameters, execution_options={"populate_existing": True}
-    ):
+    for installment in connection.execute(_SELECT_INSTALLMENTS, parameters).all():
         stored_by_id[installment.loan_id].installments.append(installment)
 
     for loan_id, payment_id, paid_on, amount, source in connection.execute(
         _SELECT_PAYMENTS, parameters
-    ):
+    ).all():
         stored = stored_by_id[loan_id]
         effective_date = get_effective_date(stored.loan, paid_on)
         stored.events.append(PaymentEvent(payment_id, effective_date, amount))
@@ -138,7 +137,7 @@ def load_stored_loans(session: Session, loans: Sequence[Loan]) -> list[StoredLoa
 
     for loan_id, kind, source_id, account, event_date, *split in connection.execute(
         _SELECT_ALLOCATIONS, parameters
-    ):
+    ).all():
         posted_splits = stored_by_id[loan_id].posted_splits
         key = AllocationKey(kind, source_id, account, event_date)
         posted_splits[key] = posted_splits[key].add(Split(*split))

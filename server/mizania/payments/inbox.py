@@ -15,6 +15,7 @@ from mizania.clients.search import (
     build_client_search_filter,
     build_found_id_filter,
     build_words_filter,
+    find_ids_if_few,
 )
 from mizania.core.actor import Actor
 from mizania.core.clock import check_date_range, get_start_of_day
@@ -129,8 +130,12 @@ def _build_search_filter(session: Session, actor: Actor, text: str) -> ColumnEle
         loans.where(Loan.account_key == normalize_reference(text)),
         loans.join(Client, Client.id == Loan.client_id).where(build_client_search_filter(text)),
     )
-    belongs_to_found_loan = build_found_id_filter(session, Payment.loan_id, loan_ids)
-    return or_(build_receipt_search_filter(text), belongs_to_found_loan)
+    has_text = build_scope_filter(actor, Payment) & build_receipt_search_filter(text)
+    payment_ids = find_ids_if_few(session, select(Payment.id).where(has_text))
+    return or_(
+        has_text if payment_ids is None else Payment.id.in_(payment_ids),
+        build_found_id_filter(session, Payment.loan_id, loan_ids),
+    )
 
 
 def _build_from_filter(actor: Actor, day: date) -> ColumnElement[bool]:

@@ -56,6 +56,15 @@ def test_search_finds_the_loans_account_no(lender):
     assert list_ids(lender, search=loan.account_no.lower()) == [str(payment.id)]
 
 
+def test_search_with_too_many_loans_to_list_finds_all_their_payments(lender, monkeypatch):
+    monkeypatch.setattr("mizania.clients.search._MAX_LISTED_ID_COUNT", 1)
+    lender.pay(lender.create_active_loan(), 100)
+    clients = [lender.create_client(full_name="Mary Wanjiku") for _ in range(3)]
+    payments = [lender.pay(lender.create_active_loan(client=client), 100) for client in clients]
+
+    assert set(list_ids(lender, search="wanjiku")) == {str(payment.id) for payment in payments}
+
+
 def test_search_treats_wildcards_as_text(lender):
     ingest_receipt(lender, "unknown")
 

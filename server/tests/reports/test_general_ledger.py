@@ -52,6 +52,15 @@ def test_export_lists_lines_with_a_running_balance(lender, bank_id):
     ]
 
 
+def test_export_does_not_depend_on_the_page_size(lender, monkeypatch):
+    build_example_books(lender)
+    expected_rows = export_rows(lender)
+
+    monkeypatch.setattr("mizania.reports.general_ledger._FETCH_SIZE", 1)
+
+    assert export_rows(lender) == expected_rows
+
+
 def test_exported_payment_lines_carry_the_receipt_number(lender):
     payment = build_example_books(lender)
 
