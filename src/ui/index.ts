@@ -1,5 +1,6 @@
 export * from './chart/BarChart';
 export * from './controls/Button';
+export * from './controls/CallButton';
 export * from './controls/Chip';
 export * from './controls/ChipBar';
 export * from './controls/DateInput';

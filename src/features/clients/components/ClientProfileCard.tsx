@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
-import { useDevice } from '@/device/DeviceContext';
 import { toRemoteFile } from '@/features/files/attachment';
 import { useCreditProfile } from '@/features/loans/api';
 import { formatAmount, getCurrency, isZero } from '@/lib/money';
@@ -10,12 +9,12 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ColorName } from '@/theme';
 import {
   Avatar,
+  CallButton,
   Card,
   Column,
   Divider,
   IconButton,
   Row,
-  showErrorToast,
   StateBadge,
   Text,
   Touchable,
@@ -33,7 +32,6 @@ interface ClientProfileCardProps {
 
 export function ClientProfileCard({ client, onSendSms }: ClientProfileCardProps) {
   const { t } = useTranslation();
-  const device = useDevice();
   return (
     <Card>
       <Row>
@@ -59,12 +57,7 @@ export function ClientProfileCard({ client, onSendSms }: ClientProfileCardProps)
             {t('clients.idNumber', { nationalId: client.nationalId })}
           </Text>
         </Column>
-        <IconButton
-          variant="round"
-          icon="phone-outline"
-          label={t('common.call')}
-          onPress={() => device.dialPhone(client.phone).catch(showErrorToast)}
-        />
+        <CallButton phone={client.phone} />
         {onSendSms && (
           <IconButton
             variant="round"

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { useDevice } from '@/device/DeviceContext';
 import { formatShortDate, getToday } from '@/lib/dates';
 import { formatPhone } from '@/lib/phone';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   Avatar,
   Badge,
+  CallButton,
   Column,
   IconButton,
   RecordCard,
   Row,
-  showErrorToast,
   StateBadge,
   Text,
 } from '@/ui';
@@ -29,7 +28,6 @@ interface WorklistCardProps {
 
 export function WorklistCard({ loan, showsNextDue, onSendSms, onAddFollowUp }: WorklistCardProps) {
   const { t } = useTranslation();
-  const device = useDevice();
   const navigation = useAppNavigation();
   const name = loan.clientName;
   const isOverdue = loan.state === 'overdue';
@@ -54,12 +52,7 @@ export function WorklistCard({ loan, showsNextDue, onSendSms, onAddFollowUp }: W
           <LatestContact loan={loan} />
         </Column>
         <Row style={{ gap: 0 }}>
-          <IconButton
-            variant="round"
-            icon="phone-outline"
-            label={t('collections.actions.call', { name })}
-            onPress={() => device.dialPhone(loan.clientPhone).catch(showErrorToast)}
-          />
+          <CallButton phone={loan.clientPhone} label={t('collections.actions.call', { name })} />
           <IconButton
             variant="round"
             icon="message-text-outline"

@@ -1,24 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
-import { useDevice } from '@/device/DeviceContext';
 import { formatDate } from '@/lib/dates';
 import { formatPhone } from '@/lib/phone';
-import {
-  Avatar,
-  Badge,
-  Card,
-  Column,
-  Divider,
-  IconButton,
-  KeyValue,
-  Row,
-  showErrorToast,
-  Text,
-} from '@/ui';
+import { Avatar, Badge, CallButton, Card, Column, Divider, KeyValue, Row, Text } from '@/ui';
 
 export function EmployeeProfileCard({ employee }: { employee: Schemas['EmployeeDetail'] }) {
   const { t } = useTranslation();
-  const device = useDevice();
   return (
     <Card>
       <Row>
@@ -32,12 +19,7 @@ export function EmployeeProfileCard({ employee }: { employee: Schemas['EmployeeD
           </Text>
           {!employee.active && <Badge tone="muted" label={t('hr.employees.left')} />}
         </Column>
-        <IconButton
-          variant="round"
-          icon="phone-outline"
-          label={t('common.call')}
-          onPress={() => device.dialPhone(employee.phone).catch(showErrorToast)}
-        />
+        <CallButton phone={employee.phone} />
       </Row>
       <Divider />
       <Column gap="sm">

@@ -5,6 +5,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { sizes } from '@/theme';
 import {
   Avatar,
+  CallButton,
   Card,
   Column,
   Divider,
@@ -33,7 +34,12 @@ export function BalanceCard({ loan }: LoanProps) {
   const { t } = useTranslation();
   return (
     <Card>
-      <ClientLink loan={loan} />
+      <Row gap="xs">
+        <Column isFlexible>
+          <ClientLink loan={loan} />
+        </Column>
+        {loan.clientPhone && <CallButton phone={loan.clientPhone} />}
+      </Row>
       <Divider />
       <Column>
         <Row justify="space-between">
