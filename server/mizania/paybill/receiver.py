@@ -17,6 +17,8 @@ from mizania.paybill.spool import Callback, Spool
 logger = logging.getLogger(__name__)
 
 RETRY_INTERVAL_SECONDS = 2
+# A batch of five costs little more than a batch of one, so a short wait leaves time for requests.
+BATCH_PAUSE_SECONDS = 0.05
 DIRECT_STORE_TIMEOUT_SECONDS = 6
 SHUTDOWN_TIMEOUT_SECONDS = 5
 _SPOOL_THREAD_COUNT = 32
@@ -84,4 +86,5 @@ class PaybillReceiver:
                 logger.exception("Draining the Paybill spool failed; its files are kept")
                 self._stop_event.wait(RETRY_INTERVAL_SECONDS)
             else:
+                self._stop_event.wait(BATCH_PAUSE_SECONDS)
                 self._wake_event.wait(RETRY_INTERVAL_SECONDS)
