@@ -47,7 +47,10 @@ def create_loan_with_payments(lender, clock):
 
 
 def read_books(lender, loan):
+    """Return what two loans with the same history have in common, so no ids."""
     detail = get_loan_detail(lender.manager, loan)
+    for installment in detail["installments"]:
+        del installment["id"], installment["loanId"]
     return {name: detail[name] for name in FIGURES}, sum_loan_journal(lender, loan)
 
 
