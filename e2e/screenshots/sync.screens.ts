@@ -25,9 +25,11 @@ async function restartWithDrafts(app, user) {
 }
 
 async function restartLocked(app) {
-  await app.page.evaluate(() =>
-    globalThis.preview.updatePreferences({ isBiometricUnlockEnabled: true }),
-  );
+  await app.page.evaluate(async () => {
+    globalThis.preview.updatePreferences({ isBiometricUnlockEnabled: true });
+    // A read waits for the write before it.
+    await globalThis.preview.durableStorage.getItem('preferences');
+  });
   await app.restart();
   await app.expectText('Mizania is locked');
 }

@@ -137,6 +137,17 @@ describe('the connection', () => {
     expect(onError.mock.lastCall[0].code).toBe('server_unreachable');
   });
 
+  test('waits longer for the check of the books', async () => {
+    globalThis.fetch = (_, { signal }) =>
+      new Promise((_, reject) => signal.addEventListener('abort', reject));
+    const onError = jest.fn();
+    fetchClient.GET('/books/check').catch(onError);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(onError).not.toHaveBeenCalled();
+  });
+
   test('sends nothing without a network', async () => {
     useConnection.setState({ hasNetwork: false });
 

@@ -4,6 +4,16 @@ import { useConnection } from './connection';
 
 const REQUEST_TIMEOUT_MILLISECONDS = 15_000;
 
+/** These two replay loans, which can take minutes in a large institution. */
+const LONG_RUNNING_REQUEST = /^(GET .*\/books\/check|POST .*\/jobs\/daily)$/;
+const LONG_REQUEST_TIMEOUT_MILLISECONDS = 5 * 60_000;
+
+function getTimeout({ method, url }: Request): number {
+  return LONG_RUNNING_REQUEST.test(`${method} ${url}`)
+    ? LONG_REQUEST_TIMEOUT_MILLISECONDS
+    : REQUEST_TIMEOUT_MILLISECONDS;
+}
+
 export interface Exchange<Result> {
   status: number;
   result: Result;
@@ -32,7 +42,7 @@ export async function performExchange<Result>(
 export function fetchWithTimeout(request: Request): Promise<Response> {
   return performExchange(async () => {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MILLISECONDS);
+    const timer = setTimeout(() => controller.abort(), getTimeout(request));
     try {
       const response = await fetch(request, { signal: controller.signal });
       return { status: response.status, result: response, readBody: () => response.text() };
