@@ -113,6 +113,7 @@ test('an unreadable receipt is entered by hand and matched', async ({ app, lende
   await app.navigate('Payments', { matchState: 'unmatched' });
 
   await app.press(/^Held receipts/);
+  await app.expectText('TransID=UCF7K2M9QD');
   await app.press('Enter details');
   await app.fill({ 'M-PESA code': 'UCF7K2M9QD', Amount: '5200', 'Account typed': loan.accountNo });
   await app.press(/^Accept KES.5,200/);

@@ -23,11 +23,8 @@ export function HeldReceiptCard({ held, onAccept, onDismiss }: HeldReceiptCardPr
           </Text>
         </Column>
       </Row>
-      {held.receipt ? (
-        <HeldReceiptContent held={held} />
-      ) : (
-        <Text color="muted">{t('paybill.held.unreadableHint')}</Text>
-      )}
+      {!held.receipt && <Text color="muted">{t('paybill.held.unreadableHint')}</Text>}
+      <HeldReceiptContent held={held} />
       <Row wraps gap="sm" justify="flex-end">
         <Button variant="plain" label={t('paybill.held.dismiss')} onPress={onDismiss} />
         <Button
