@@ -14,6 +14,8 @@ from mizania.core.errors import DomainError
 SessionFactory = sessionmaker[Session]
 
 CONNECT_TIMEOUT_SECONDS = 5
+# The default `random_page_cost` is that of a spinning disk, and favors table scans.
+SESSION_OPTIONS = "-c jit=off -c random_page_cost=1.1"
 # Without these, a connection to a host that has vanished waits for 15 minutes to 2 hours.
 KEEPALIVE_OPTIONS: dict[str, Any] = {
     "keepalives_idle": 30,
@@ -46,8 +48,7 @@ def create_database_engine(database_url: str, *, pool_size: int = 5) -> Engine:
             # A prepared statement gets a generic plan, which cannot see a search pattern or a
             # date range and is several times slower for them.
             "prepare_threshold": None,
-            # The default `random_page_cost` is that of a spinning disk, and favors table scans.
-            "options": "-c jit=off -c random_page_cost=1.1",
+            "options": SESSION_OPTIONS,
         },
     )
 

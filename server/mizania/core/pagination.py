@@ -62,6 +62,11 @@ def fetch_page(
     if query.cursor:
         position = _decode_cursor(query.cursor, [item.python_type for item in sort_key.type.types])
         statement = statement.where(sort_key < position if descending else sort_key > position)
+        # Implied by the line above, but an index needs it when the key spans two tables.
+        first_column, first_value = order_by[0], position[0]
+        statement = statement.where(
+            first_column <= first_value if descending else first_column >= first_value
+        )
     try:
         rows = session.execute(
             statement.add_columns(*order_by)
