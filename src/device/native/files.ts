@@ -11,7 +11,8 @@ import {
   toUri,
 } from './filePaths';
 
-const DOWNLOAD_TIMEOUT_MILLISECONDS = 60_000;
+/** The export of all records is built before its first byte is sent. */
+const DOWNLOAD_TIMEOUT_MILLISECONDS = 5 * 60_000;
 
 async function removeIfPresent(path: string): Promise<void> {
   if (await BlobUtil.fs.exists(path)) {
