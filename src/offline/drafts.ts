@@ -57,17 +57,6 @@ function getStorageKey(authorId: string, draftId = ''): string {
   return `draft/${authorId}/${draftId}`;
 }
 
-function replaceInStore({ authorId, id }: Draft, replacements: Draft[]): void {
-  useDraftStore.setState(state => {
-    if (state.authorId !== authorId) {
-      return state;
-    }
-    return {
-      drafts: sortDrafts([...state.drafts.filter(draft => draft.id !== id), ...replacements]),
-    };
-  });
-}
-
 function sortDrafts(drafts: Draft[]): Draft[] {
   return drafts.sort((first, second) => Date.parse(first.savedAt) - Date.parse(second.savedAt));
 }
@@ -87,7 +76,11 @@ export async function loadDrafts(device: Device, authorId: string): Promise<void
 
 export async function writeDraft(draft: Draft): Promise<void> {
   await durableStorage.setItem(getStorageKey(draft.authorId, draft.id), JSON.stringify(draft));
-  replaceInStore(draft, [draft]);
+  useDraftStore.setState(state =>
+    state.authorId === draft.authorId
+      ? { drafts: sortDrafts([...state.drafts.filter(({ id }) => id !== draft.id), draft]) }
+      : state,
+  );
 }
 
 /** Adds a draft, or replaces the one with its id. Rejects with `draft_not_saved`. */
@@ -116,10 +109,12 @@ export function findDraft(id: string): Draft | undefined {
   return useDraftStore.getState().drafts.find(draft => draft.id === id);
 }
 
-export async function removeDraft(device: Device, draft: Draft): Promise<void> {
-  await durableStorage.removeItem(getStorageKey(draft.authorId, draft.id));
-  replaceInStore(draft, []);
-  if (draft.file) {
-    await device.files.remove(draft.file);
-  }
+/** Takes several, so that a synced batch renders the lists once. */
+export async function removeDrafts(device: Device, drafts: Draft[]): Promise<void> {
+  await durableStorage.removeMany(drafts.map(draft => getStorageKey(draft.authorId, draft.id)));
+  const removedIds = new Set(drafts.map(draft => draft.id));
+  useDraftStore.setState(state => ({
+    drafts: state.drafts.filter(draft => !removedIds.has(draft.id)),
+  }));
+  await Promise.all(drafts.map(({ file }) => file && device.files.remove(file)));
 }

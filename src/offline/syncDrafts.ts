@@ -6,7 +6,7 @@ import { useSession } from '@/api/session';
 import { uploadFile } from '@/api/transfers';
 import type { Schemas } from '@/api/types';
 import type { Device } from '@/device/Device';
-import { findDraft, removeDraft, useDraftStore, writeDraft, type Draft } from './drafts';
+import { findDraft, removeDrafts, useDraftStore, writeDraft, type Draft } from './drafts';
 
 const BATCH_SIZE = 25;
 
@@ -64,6 +64,7 @@ async function sendNextBatch(device: Device): Promise<void> {
 async function sendDrafts(device: Device, drafts: Draft[]): Promise<void> {
   const body = { drafts: drafts.map(({ id, type, values }) => ({ id, type, values })) };
   const { data } = await fetchClient.POST('/sync', { body });
+  const storedDrafts = [];
   for (const draft of drafts) {
     const result = data?.results.find(({ id }) => id === draft.id);
     if (!result) {
@@ -72,9 +73,10 @@ async function sendDrafts(device: Device, drafts: Draft[]): Promise<void> {
     if (result.error) {
       await updateUnlessChanged(draft, { ...draft, rejection: result.error });
     } else {
-      await removeDraft(device, draft);
+      storedDrafts.push(draft);
     }
   }
+  await removeDrafts(device, storedDrafts);
 }
 
 async function uploadDraftFile(device: Device, draft: Draft): Promise<void> {

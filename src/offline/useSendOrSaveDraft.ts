@@ -1,7 +1,7 @@
 import { isRejection } from '@/api/ApiError';
 import { useCurrentUser } from '@/api/currentUser';
 import { useDevice } from '@/device/DeviceContext';
-import { findDraft, removeDraft, saveDraft, type NewDraft } from './drafts';
+import { findDraft, removeDrafts, saveDraft, type NewDraft } from './drafts';
 
 /**
  * Returns the function that sends a request, or saves `draft` and resolves to null if the server
@@ -27,7 +27,7 @@ export function useSendOrSaveDraft() {
     }
     const correctedDraft = findDraft(draft.id);
     if (correctedDraft) {
-      await removeDraft(device, correctedDraft);
+      await removeDrafts(device, [correctedDraft]);
     }
     return result;
   };

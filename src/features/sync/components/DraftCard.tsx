@@ -4,7 +4,7 @@ import { useDevice } from '@/device/DeviceContext';
 import { translateErrorCode } from '@/i18n/describeError';
 import { formatInstant } from '@/lib/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { removeDraft, retryDraft, type Draft, type DraftRejection } from '@/offline/drafts';
+import { removeDrafts, retryDraft, type Draft, type DraftRejection } from '@/offline/drafts';
 import {
   Badge,
   Button,
@@ -93,7 +93,7 @@ export function DraftCard({ draft }: { draft: Draft }) {
           message={t(rejection ? 'sync.discardMessage' : 'sync.waitingMessage')}
           confirmLabel={t('discard.confirm')}
           cancelLabel={t('sync.keep')}
-          onConfirm={() => removeDraft(device, draft)}
+          onConfirm={() => removeDrafts(device, [draft])}
           onClose={() => setIsDiscarding(false)}
         />
       )}
